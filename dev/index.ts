@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import { deviceServices } from '@/services/device/deviceServices';
+import type { Services } from '@/services/services';
+
+/** Replaces the device features that the browser preview lacks. */
+const browserStandIns: Partial<Services> = {
+  playHaptic: () => undefined,
+  setKeepAwake: () => undefined,
+};
+
+const services: Services = {
+  ...deviceServices,
+  ...(Platform.OS === 'web' ? browserStandIns : {}),
+};
+
+registerRootComponent(() => createElement(App, { services }));
