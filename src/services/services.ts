@@ -1,0 +1,14 @@
+import type { Storage } from './storage';
+
+export type HapticKind = 'light' | 'medium' | 'selection' | 'warning' | 'success';
+
+/** All I/O, time and randomness of the app. Each entry point supplies its own implementation. */
+export interface Services {
+  storage: Storage;
+  /** Milliseconds since the Unix epoch. */
+  getTime(): number;
+  /** Uniform in [0, 1). */
+  getRandomValue(): number;
+  playHaptic(kind: HapticKind): void;
+  setKeepAwake(isEnabled: boolean): void;
+}
