@@ -1,0 +1,62 @@
+import { Fragment } from 'react';
+
+import { getLiveSeats } from '@/game/seats';
+import type { GameSummary } from '@/game/summary';
+
+import { Card } from '../common/Card';
+import { Divider } from '../common/Divider';
+import { Icon, type IconName } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
+import { SeatDot } from '../common/SeatDot';
+import { SectionLabel } from '../common/SectionLabel';
+import { formatDay, formatDuration, formatPlayerCount } from '../formatting';
+
+const NEUTRAL_COLOR = '#E4D6BA';
+
+function describeGame(summary: GameSummary) {
+  const create = (title: string, icon: IconName) =>
+    ({ title, icon, color: NEUTRAL_COLOR }) as const;
+  if (summary.status !== 'finished')
+    return create(`In progress · turn ${summary.turnNumber}`, 'pause');
+  const [winner] = getLiveSeats(summary.seats);
+  if (!winner) return create('Draw', 'handshake');
+  return { ...create(`${winner.name} won`, 'trophy'), color: winner.color };
+}
+
+interface RecentGamesProps {
+  summaries: GameSummary[];
+  now: number;
+  onOpen(gameId: string): void;
+}
+
+export function RecentGames({ summaries, now, onOpen }: RecentGamesProps) {
+  return (
+    <Card>
+      <SectionLabel>Recent games</SectionLabel>
+      {summaries.map((summary, index) => {
+        const { title, icon, color } = describeGame(summary);
+        const details = [
+          formatDay(summary.updatedAt, now),
+          formatPlayerCount(summary.seats.length),
+          formatDuration(summary.elapsedMs),
+        ];
+        return (
+          <Fragment key={summary.id}>
+            {index > 0 && <Divider />}
+            <ListRow
+              testID="recent-game"
+              title={title}
+              subtitle={details.join(' · ')}
+              leading={
+                <SeatDot color={color} size="xl">
+                  <Icon name={icon} color="ink" />
+                </SeatDot>
+              }
+              onPress={() => onOpen(summary.id)}
+            />
+          </Fragment>
+        );
+      })}
+    </Card>
+  );
+}
