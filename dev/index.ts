@@ -6,6 +6,8 @@ import { App } from '@/App';
 import { deviceServices } from '@/services/device/deviceServices';
 import type { Services } from '@/services/services';
 
+import { ignoreRetargetedClicks } from './ignoreRetargetedClicks';
+
 /** Replaces the device features that the browser preview lacks. */
 const browserStandIns: Partial<Services> = {
   playHaptic: () => undefined,
@@ -16,5 +18,7 @@ const services: Services = {
   ...deviceServices,
   ...(Platform.OS === 'web' ? browserStandIns : {}),
 };
+
+if (Platform.OS === 'web') ignoreRetargetedClicks();
 
 registerRootComponent(() => createElement(App, { services }));

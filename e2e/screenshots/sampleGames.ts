@@ -24,7 +24,7 @@ export function createMidGame(ownSeatIndex: number | null = null) {
     createLifeAction(2, -10),
     createLifeAction(3, 3),
     createDamageAction(3, 1, 21),
-    { type: 'changePoison', seatIndex: 2, delta: 4 },
+    { type: 'changePoison', seatIndex: 2, delta: 3 },
     { type: 'addCounter', seatIndex: 2, emoji: '⚡', label: 'Energy' },
     { type: 'changeCounter', counterId: 'c0', delta: 6 },
     { type: 'toggleDesignation', seatIndex: 1, kind: 'monarch' },
@@ -36,7 +36,8 @@ export function createMidGame(ownSeatIndex: number | null = null) {
     (nextState, action, index) => applyActions(nextState, [action], index * 2 * MINUTE_MS),
     playGame([], { ownSeatIndex }),
   );
-  return applyActions(state, [{ type: 'pause' }], (actions.length - 1) * 2 * MINUTE_MS + 84_000);
+  const lastActionMs = (actions.length - 1) * 2 * MINUTE_MS + 84_000;
+  return applyActions(state, [{ type: 'changePoison', seatIndex: 2, delta: 1 }], lastActionMs);
 }
 
 /** A game that `winnerIndex` won, or a draw for null. */

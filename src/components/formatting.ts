@@ -18,11 +18,11 @@ export function formatPlayerCount(count: number): string {
 }
 
 /** Formats as m:ss, and as h:mm:ss from one hour. */
-export function formatTimer(elapsedMs: number): string {
+export function formatTimer(totalSeconds: number): string {
   const padNumber = (value: number) => String(value).padStart(2, '0');
-  const hours = Math.floor(elapsedMs / MS_PER_HOUR);
-  const minutes = Math.floor(elapsedMs / MS_PER_MINUTE) % 60;
-  const seconds = padNumber(Math.floor(elapsedMs / MS_PER_SECOND) % 60);
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = padNumber(totalSeconds % 60);
   return hours > 0 ? `${hours}:${padNumber(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 

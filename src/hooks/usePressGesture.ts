@@ -43,10 +43,11 @@ export function usePressGesture({ testID, disabled = false, onTap, onHold }: Pre
       .maxDistance(MAX_PRESS_DISTANCE)
       .onStart(() => handleTap())
       .withTestId(`${testID}-tap`);
-    return [hold, tap].map((gesture) =>
-      gesture.enabled(!disabled).shouldCancelWhenOutside(false).runOnJS(true),
-    );
+    for (const gesture of [hold, tap]) {
+      gesture.enabled(!disabled).shouldCancelWhenOutside(false).runOnJS(true);
+    }
+    return { hold, tap };
   }, [testID, disabled, pressProgress, handleTap, handleHold]);
 
-  return { gestures, pressProgress };
+  return { ...gestures, pressProgress };
 }

@@ -1,9 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { FirstPlayerRollScreen } from '@/screens/FirstPlayerRollScreen';
 import { GameSetupScreen } from '@/screens/GameSetupScreen';
+import { HistoryScreen } from '@/screens/HistoryScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { TableScreen } from '@/screens/TableScreen';
 
 import type { RouteParams } from './routes';
 
@@ -15,6 +18,13 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false, title: 'Tallyheart' }}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="GameSetup" component={GameSetupScreen} />
+        <Stack.Screen name="FirstPlayerRoll" component={FirstPlayerRollScreen} />
+        <Stack.Screen
+          name="Table"
+          component={TableScreen}
+          options={{ gestureEnabled: false, animation: 'fade' }}
+        />
+        <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

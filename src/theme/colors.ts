@@ -10,6 +10,7 @@ export const fixedColors = {
   inkMuted: 'rgba(27, 18, 13, 0.55)',
   inkFaint: 'rgba(27, 18, 13, 0.14)',
   designation: '#FFD15C',
+  night: '#B9C6FF',
   scrim: 'rgba(12, 8, 6, 0.8)',
   dialogScrim: 'rgba(12, 8, 6, 0.6)',
   whiteFaint: 'rgba(255, 255, 255, 0.08)',

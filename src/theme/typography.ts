@@ -45,6 +45,8 @@ export type TextScaling = keyof typeof maxTextScales;
 export const fontMetrics = {
   lineHeight: 1.26,
   digitHeight: 0.71,
-  digitWidth: 0.6,
+  /** From the top of the line box to the middle of a digit. */
+  digitCenter: 0.647,
+  digitWidth: 0.59,
   averageLetterWidth: 0.56,
 } as const;

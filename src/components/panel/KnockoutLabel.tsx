@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { findLethalSource } from '@/game/knockout';
+import type { KnockoutReason } from '@/game/schema';
+import { getSeat } from '@/game/seats';
+import { useGame } from '@/hooks/useStores';
+import { spacing } from '@/theme/tokens';
+
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+const REASON_LABELS: Record<KnockoutReason, string> = {
+  life: 'Out of life',
+  poison: 'Poisoned',
+  commander: 'Commander damage',
+  manual: 'Conceded',
+};
+
+interface KnockoutLabelProps {
+  seatIndex: number;
+  reason: KnockoutReason;
+  /** Omits the icon and shortens the text. */
+  isNarrow: boolean;
+}
+
+export function KnockoutLabel({ seatIndex, reason, isNarrow }: KnockoutLabelProps) {
+  const sourceName = useGame((state) => findLethalSource(state, getSeat(state, seatIndex))?.name);
+  const isCommander = reason === 'commander';
+  return (
+    <View style={styles.label}>
+      {!isNarrow && <Icon name={reason === 'manual' ? 'flag-variant' : 'skull'} size="sm" />}
+      <View testID={`seat-${seatIndex}-knockout`} style={styles.lines}>
+        <AppText variant="label" scaling="fixed" numberOfLines={1} style={styles.line}>
+          {isCommander && isNarrow ? 'Commander' : REASON_LABELS[reason]}
+        </AppText>
+        {isCommander && (
+          <AppText
+            variant="label"
+            weight="medium"
+            color="secondaryText"
+            scaling="fixed"
+            numberOfLines={1}
+            style={styles.line}
+          >
+            {isNarrow ? sourceName : `from ${sourceName}`}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  lines: { flexShrink: 1 },
+  line: { lineHeight: 14 },
+});

@@ -1,0 +1,124 @@
+import type { Rectangle } from '@/game/layouts';
+import { clampToRange } from '@/game/limits';
+import { fontMetrics } from '@/theme/typography';
+
+import { createCenteredRectangle, getCenter, type Size } from '../table/tableGeometry';
+
+/** Height that the name and the chips cover at the near edge. */
+export const FOOTER_HEIGHT = 38;
+/** Space for the underline below the digits, as a fraction of the font size. */
+export const UNDERLINE_SPACE = 0.13;
+
+const MARGIN = 4;
+const MIN_FONT_SIZE = 24;
+const SHRINK_FACTOR = 0.97;
+/** Numeral font size at text size M, as fractions of the panel. The smaller result applies. */
+const FONT_SIZE_FRACTIONS = { height: 0.6, width: 0.46 };
+/** Toast size in units of its font size: wide enough for an icon and "+10". */
+const TOAST_SIZE_EM = { width: 3.7, height: 1.7 };
+
+export interface PanelLayoutInput {
+  frame: Size;
+  /** Areas that the table controls cover. */
+  obstacles: Rectangle[];
+  characterCount: number;
+  textScale: number;
+}
+
+export interface ToastSlot extends Rectangle {
+  fontSize: number;
+}
+
+/** All rectangles are in the player's frame. */
+export interface PanelLayout {
+  fontSize: number;
+  digits: Rectangle;
+  minusSign: Rectangle;
+  plusSign: Rectangle;
+  toast: ToastSlot;
+  /** False only if the panel is too small for the smallest numeral. */
+  isClear: boolean;
+}
+
+export function areOverlapping(first: Rectangle, second: Rectangle): boolean {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
+}
+
+function getSignZoneWidth(frame: Size): number {
+  return clampToRange(frame.width * 0.14, { min: 32, max: 80 });
+}
+
+/** Lists the slots at the digits' upper right in order of preference. */
+function listToastSlots({ frame, obstacles }: PanelLayoutInput, digits: Rectangle) {
+  const fontSize = clampToRange(Math.min(frame.width, frame.height) * 0.1, { min: 16, max: 26 });
+  const width = fontSize * TOAST_SIZE_EM.width;
+  const height = fontSize * TOAST_SIZE_EM.height;
+  const createSlot = (x: number, y: number): ToastSlot => ({ x, y, width, height, fontSize });
+
+  const maxX = frame.width - MARGIN - width;
+  const besideX = digits.x + digits.width + MARGIN;
+  const besideY = digits.y - height * 0.4;
+  const belowObstacles = obstacles
+    .map((obstacle) => obstacle.y + obstacle.height + 1)
+    .filter((y) => y > besideY && y < digits.y + height * 0.3);
+  const beside = besideX > maxX ? [] : [besideY, ...belowObstacles];
+  const above = createSlot(Math.min(besideX - width * 0.3, maxX), digits.y - height - MARGIN);
+  return { beside: beside.map((y) => createSlot(besideX, y)), above };
+}
+
+function createLayout(input: PanelLayoutInput, fontSize: number): PanelLayout {
+  const { frame, obstacles, characterCount } = input;
+  const digitSize = {
+    width: characterCount * fontMetrics.digitWidth * fontSize,
+    height: fontMetrics.digitHeight * fontSize,
+  };
+  const maxCenterY =
+    frame.height - FOOTER_HEIGHT - UNDERLINE_SPACE * fontSize - digitSize.height / 2;
+  const center = { x: frame.width / 2, y: Math.min(frame.height / 2, maxCenterY) };
+  const digits = createCenteredRectangle(center, digitSize);
+
+  const signZoneWidth = getSignZoneWidth(frame);
+  const signSize = { width: signZoneWidth * 0.44, height: signZoneWidth * 0.44 };
+  const createSign = (x: number) =>
+    createCenteredRectangle({ x, y: getCenter(digits).y }, signSize);
+  const plusSign = createSign(frame.width - signZoneWidth * 0.55);
+
+  const isClearOf = (rectangle: Rectangle, others: Rectangle[]) =>
+    rectangle.y >= MARGIN && !others.some((other) => areOverlapping(rectangle, other));
+  const { beside, above } = listToastSlots(input, digits);
+  const toast = [...beside, above].find((slot) => isClearOf(slot, [...obstacles, plusSign]));
+
+  return {
+    fontSize,
+    digits,
+    minusSign: createSign(signZoneWidth * 0.55),
+    plusSign,
+    toast: toast ?? above,
+    isClear: toast !== undefined && isClearOf(digits, obstacles),
+  };
+}
+
+/** Finds the largest numeral, up to the preferred size, that leaves room for the toast. */
+export function getPanelLayout(input: PanelLayoutInput): PanelLayout {
+  const { frame, textScale } = input;
+  // One digit is sized like two, so the numeral keeps its size when life falls below 10.
+  const sizedInput = { ...input, characterCount: Math.max(2, input.characterCount) };
+  const availableWidth = frame.width - 2 * getSignZoneWidth(frame);
+  let layout = createLayout(
+    sizedInput,
+    Math.min(
+      frame.height * FONT_SIZE_FRACTIONS.height * textScale,
+      frame.width * FONT_SIZE_FRACTIONS.width * textScale,
+      availableWidth / (sizedInput.characterCount * fontMetrics.digitWidth),
+    ),
+  );
+  while (!layout.isClear && layout.fontSize > MIN_FONT_SIZE) {
+    layout = createLayout(sizedInput, layout.fontSize * SHRINK_FACTOR);
+  }
+  return layout;
+}
