@@ -41,6 +41,13 @@ export async function createTouchScreen(page: Page) {
       await press(fingerId, target);
       await release(fingerId);
     },
+    /** Queues all events at once, which is faster than any player. */
+    async tapRepeatedly(testId: string, tapCount: number) {
+      const point = getCenter(await getBox(page, testId));
+      await Promise.all(
+        Array.from({ length: tapCount }, () => [press(0, point), release(0)]).flat(),
+      );
+    },
     async slide(fingerId: number, offset: Point) {
       const start = fingers.get(fingerId);
       if (!start) throw new Error(`Finger ${fingerId} is not pressed.`);

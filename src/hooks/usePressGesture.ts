@@ -41,7 +41,9 @@ export function usePressGesture({ testID, disabled = false, onTap, onHold }: Pre
     const tap = Gesture.Tap()
       .maxDuration(MAX_TAP_DURATION_MS)
       .maxDistance(MAX_PRESS_DISTANCE)
-      .onStart(() => handleTap())
+      .onEnd((_event, isCompleted) => {
+        if (isCompleted) handleTap();
+      })
       .withTestId(`${testID}-tap`);
     for (const gesture of [hold, tap]) {
       gesture.enabled(!disabled).shouldCancelWhenOutside(false).runOnJS(true);

@@ -2,6 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '@/App';
+import type { ManagerTab } from '@/components/playerManager/managerTabs';
+import type { WheelSector } from '@/components/wheel/wheelGeometry';
 import type { GameState } from '@/game/schema';
 import type { Services } from '@/services/services';
 import { loadAppStores } from '@/stores/appStores';
@@ -69,4 +71,24 @@ export async function holdTarget(testID: string) {
 
 export function typeText(testID: string, text: string) {
   fireEvent.changeText(screen.getByTestId(testID), text);
+}
+
+/** Queries hidden elements too, because an overlay hides the table from screen readers. */
+export function findElement(testID: string) {
+  return screen.queryByTestId(testID, { includeHiddenElements: true });
+}
+
+export async function selectWheelSector(sector: WheelSector) {
+  await holdTarget('turn-button');
+  await tapTarget(`wheel-${sector}`);
+}
+
+export async function selectMenuItem(testID: string) {
+  await tapTarget('table-menu');
+  await pressButton(testID);
+}
+
+export async function openManager(seatIndex: number, tab: ManagerTab = 'damage') {
+  await tapTarget(`seat-${seatIndex}-name`);
+  await pressButton(`manager-tab-${tab}`);
 }

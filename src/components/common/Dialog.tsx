@@ -26,13 +26,13 @@ interface DialogProps {
 export function Dialog(props: DialogProps) {
   const { title, text, confirm, cancelLabel = 'Cancel', onCancel, hasUnsavedInput } = props;
   const { top, bottom } = useSafeAreaInsets();
-  const backgroundColor = useColors().surface;
+  const { surface: backgroundColor, divider: borderColor } = useColors();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onCancel}>
       <Backdrop color="dialogScrim" onPress={hasUnsavedInput ? Keyboard.dismiss : onCancel} />
       <KeyboardAvoidingView behavior="padding" style={styles.avoidingView}>
         <View style={[styles.area, { marginTop: top, marginBottom: bottom }]}>
-          <View testID="dialog" style={[styles.dialog, { backgroundColor }]}>
+          <View testID="dialog" style={[styles.dialog, { backgroundColor, borderColor }]}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               <AppText role="heading" variant="title" scaling="control">
                 {title}
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxDialogWidth,
     borderRadius: radius.sheet,
+    borderWidth: 1,
     boxShadow: shadows.overlay,
   },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xl, paddingBottom: 0 },

@@ -19,17 +19,21 @@ const REASON_LABELS: Record<KnockoutReason, string> = {
 interface KnockoutLabelProps {
   seatIndex: number;
   reason: KnockoutReason;
-  /** Omits the icon and shortens the text. */
-  isNarrow: boolean;
+  /** `narrow` and `inline` omit the icon and shorten the text; `inline` uses one line. */
+  variant: 'wide' | 'narrow' | 'inline';
 }
 
-export function KnockoutLabel({ seatIndex, reason, isNarrow }: KnockoutLabelProps) {
+export function KnockoutLabel({ seatIndex, reason, variant }: KnockoutLabelProps) {
   const sourceName = useGame((state) => findLethalSource(state, getSeat(state, seatIndex))?.name);
+  const isNarrow = variant !== 'wide';
   const isCommander = reason === 'commander';
   return (
     <View style={styles.label}>
       {!isNarrow && <Icon name={reason === 'manual' ? 'flag-variant' : 'skull'} size="sm" />}
-      <View testID={`seat-${seatIndex}-knockout`} style={styles.lines}>
+      <View
+        testID={`seat-${seatIndex}-knockout`}
+        style={[styles.lines, variant === 'inline' && styles.inline]}
+      >
         <AppText variant="label" scaling="fixed" numberOfLines={1} style={styles.line}>
           {isCommander && isNarrow ? 'Commander' : REASON_LABELS[reason]}
         </AppText>
@@ -40,7 +44,7 @@ export function KnockoutLabel({ seatIndex, reason, isNarrow }: KnockoutLabelProp
             color="secondaryText"
             scaling="fixed"
             numberOfLines={1}
-            style={styles.line}
+            style={[styles.line, styles.lines]}
           >
             {isNarrow ? sourceName : `from ${sourceName}`}
           </AppText>
@@ -53,5 +57,6 @@ export function KnockoutLabel({ seatIndex, reason, isNarrow }: KnockoutLabelProp
 const styles = StyleSheet.create({
   label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   lines: { flexShrink: 1 },
+  inline: { flexDirection: 'row', gap: spacing.xs },
   line: { lineHeight: 14 },
 });

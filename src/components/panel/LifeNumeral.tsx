@@ -42,6 +42,7 @@ function LifeText({ seatIndex, fontSize, onChange }: LifeTextProps) {
   const baseline = fontSize * (fontMetrics.digitCenter + fontMetrics.digitHeight / 2);
   return (
     <View
+      testID={`seat-${seatIndex}-life-control`}
       accessible
       accessibilityRole="adjustable"
       aria-label={name}

@@ -73,7 +73,7 @@ const ToastPill = memo(function ToastPill(props: LifeToastProps & { run: LifeRun
   const fontSize = Math.min(slot.fontSize, slot.width / widthEm);
 
   return (
-    <View style={[toPositionStyle(slot), styles.slot]}>
+    <View testID={`seat-${seatIndex}-toast-slot`} style={[toPositionStyle(slot), styles.slot]}>
       <Animated.View style={[styles.pill, { paddingHorizontal: fontSize * PADDING_EM }, pillStyle]}>
         {isUndo && (
           <View testID={`seat-${seatIndex}-undo-icon`}>

@@ -68,7 +68,11 @@ export function PanelFooter({ seatIndex, width, onOpenManager }: PanelFooterProp
         />
         {knockoutReason && (
           <View style={[footerStyles.pill, styles.knockoutPill, { maxWidth: width / 2 }]}>
-            <KnockoutLabel seatIndex={seatIndex} reason={knockoutReason} isNarrow={isNarrow} />
+            <KnockoutLabel
+              seatIndex={seatIndex}
+              reason={knockoutReason}
+              variant={isNarrow ? 'narrow' : 'wide'}
+            />
           </View>
         )}
       </View>
@@ -88,7 +92,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   shrinking: { flexShrink: 1 },
-  namePill: { gap: spacing.xs, overflow: 'hidden' },
+  namePill: { gap: spacing.xs + 1, overflow: 'hidden' },
   activePill: { backgroundColor: fixedColors.white },
   status: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
   knockoutPill: {

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import type { Placement, Rectangle } from '@/game/layouts';
 import { useGame, useSeat } from '@/hooks/useStores';
@@ -42,10 +42,11 @@ export const SeatPanel = memo(function SeatPanel(props: SeatPanelProps) {
   const frame = toPlayerSize(placement, rotation);
   const layout = getPanelLayout({ frame, obstacles, characterCount, textScale });
   const halfProps = { seatIndex, rotation, onSwipeUp: () => onOpenManager(seatIndex, 'damage') };
-  const targetOpacity = isKnockedOut ? opacities.knockedOut : 1;
-  const dimStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(targetOpacity, { duration: durationsMs.knockout }),
-  }));
+  const dimStyle = {
+    opacity: isKnockedOut ? opacities.knockedOut : 1,
+    transitionProperty: 'opacity',
+    transitionDuration: useReducedMotion() ? 0 : durationsMs.knockout,
+  } as const;
 
   return (
     <RotatedFrame testID={`seat-${seatIndex}`} placement={placement}>

@@ -15,7 +15,9 @@ const SHRINK_FACTOR = 0.97;
 /** Numeral font size at text size M, as fractions of the panel. The smaller result applies. */
 const FONT_SIZE_FRACTIONS = { height: 0.6, width: 0.46 };
 /** Toast size in units of its font size: wide enough for an icon and "+10". */
-const TOAST_SIZE_EM = { width: 3.7, height: 1.7 };
+const TOAST_SIZE_EM = { width: 3.6, height: 1.65 };
+const TOAST_FONT_RANGE = { min: 16, max: 28 };
+const SIGN_LENGTH_RANGE = { min: 17, max: 32 };
 
 export interface PanelLayoutInput {
   frame: Size;
@@ -53,22 +55,27 @@ function getSignZoneWidth(frame: Size): number {
   return clampToRange(frame.width * 0.14, { min: 32, max: 80 });
 }
 
-/** Lists the slots at the digits' upper right in order of preference. */
-function listToastSlots({ frame, obstacles }: PanelLayoutInput, digits: Rectangle) {
-  const fontSize = clampToRange(Math.min(frame.width, frame.height) * 0.1, { min: 16, max: 26 });
+/** Lists the slots at the digits' upper right in order of preference: beside, then above. */
+function listToastSlots(input: PanelLayoutInput, digits: Rectangle, fontSize: number): ToastSlot[] {
+  const { frame, obstacles } = input;
   const width = fontSize * TOAST_SIZE_EM.width;
   const height = fontSize * TOAST_SIZE_EM.height;
-  const createSlot = (x: number, y: number): ToastSlot => ({ x, y, width, height, fontSize });
 
-  const maxX = frame.width - MARGIN - width;
   const besideX = digits.x + digits.width + MARGIN;
   const besideY = digits.y - height * 0.4;
-  const belowObstacles = obstacles
-    .map((obstacle) => obstacle.y + obstacle.height + 1)
-    .filter((y) => y > besideY && y < digits.y + height * 0.3);
-  const beside = besideX > maxX ? [] : [besideY, ...belowObstacles];
-  const above = createSlot(Math.min(besideX - width * 0.3, maxX), digits.y - height - MARGIN);
-  return { beside: beside.map((y) => createSlot(besideX, y)), above };
+  const besideYs = [besideY, ...obstacles.map((obstacle) => obstacle.y + obstacle.height + 1)];
+  const maxX = frame.width - MARGIN - width;
+  const aboveX = Math.min(besideX - width * 0.3, maxX);
+  const aboveXs = [aboveX, ...obstacles.map((obstacle) => obstacle.x - width - 1)];
+
+  return [
+    ...besideYs
+      .filter((y) => besideX <= maxX && y >= besideY && y < digits.y + height * 0.3)
+      .map((y) => ({ x: besideX, y })),
+    ...aboveXs
+      .filter((x) => x <= aboveX && x + width / 2 >= frame.width / 2)
+      .map((x) => ({ x, y: digits.y - height - MARGIN / 2 })),
+  ].map((position) => ({ ...position, width, height, fontSize }));
 }
 
 function createLayout(input: PanelLayoutInput, fontSize: number): PanelLayout {
@@ -83,22 +90,26 @@ function createLayout(input: PanelLayoutInput, fontSize: number): PanelLayout {
   const digits = createCenteredRectangle(center, digitSize);
 
   const signZoneWidth = getSignZoneWidth(frame);
-  const signSize = { width: signZoneWidth * 0.44, height: signZoneWidth * 0.44 };
+  const shortSide = Math.min(frame.width, frame.height);
+  const signLength = clampToRange(shortSide * 0.085, SIGN_LENGTH_RANGE);
+  const signSize = { width: signLength, height: signLength };
   const createSign = (x: number) =>
     createCenteredRectangle({ x, y: getCenter(digits).y }, signSize);
   const plusSign = createSign(frame.width - signZoneWidth * 0.55);
 
   const isClearOf = (rectangle: Rectangle, others: Rectangle[]) =>
     rectangle.y >= MARGIN && !others.some((other) => areOverlapping(rectangle, other));
-  const { beside, above } = listToastSlots(input, digits);
-  const toast = [...beside, above].find((slot) => isClearOf(slot, [...obstacles, plusSign]));
+  const slots = [clampToRange(shortSide * 0.11, TOAST_FONT_RANGE), TOAST_FONT_RANGE.min].flatMap(
+    (toastFontSize) => listToastSlots(input, digits, toastFontSize),
+  );
+  const toast = slots.find((slot) => isClearOf(slot, [...obstacles, plusSign]));
 
   return {
     fontSize,
     digits,
     minusSign: createSign(signZoneWidth * 0.55),
     plusSign,
-    toast: toast ?? above,
+    toast: toast ?? slots[slots.length - 1] ?? { ...plusSign, fontSize: TOAST_FONT_RANGE.min },
     isClear: toast !== undefined && isClearOf(digits, obstacles),
   };
 }

@@ -24,6 +24,11 @@ const TAB_COMPONENTS: Record<ManagerTab, ComponentType<{ seatIndex: number }>> =
   more: MoreTab,
 };
 
+/** Fits the tallest tab, so that the sheet keeps its height when the tab changes. */
+function getTallSheetHeight(seatCount: number): number {
+  return 510 + 26 * Math.max(2, seatCount);
+}
+
 interface PlayerManagerProps {
   seatIndex: number;
   initialTab: ManagerTab;
@@ -35,6 +40,7 @@ export function PlayerManager({ seatIndex, initialTab, onClose }: PlayerManagerP
   const rotation = useGame((state) =>
     state.game.mode === 'solo' ? 0 : getSeat(state, seatIndex).rotation,
   );
+  const tallSheetHeight = useGame((state) => getTallSheetHeight(state.seats.length));
   const [tab, setTab] = useState(initialTab);
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
   const TabComponent = TAB_COMPONENTS[tab];
@@ -76,7 +82,7 @@ export function PlayerManager({ seatIndex, initialTab, onClose }: PlayerManagerP
 
   const sheetProps = { testID: 'manager', rotation, onClose };
   return rotation % 180 === 0 ? (
-    <Sheet {...sheetProps} style={styles.tallSheet}>
+    <Sheet {...sheetProps} style={[styles.tallSheet, { height: tallSheetHeight }]}>
       {header}
       {content}
       {footer}
@@ -93,7 +99,7 @@ export function PlayerManager({ seatIndex, initialTab, onClose }: PlayerManagerP
 }
 
 const styles = StyleSheet.create({
-  tallSheet: { maxWidth: 480, height: 660 },
+  tallSheet: { maxWidth: 480 },
   wideSheet: { maxWidth: 820, height: 362, flexDirection: 'row' },
   sideColumn: { width: '43%', minWidth: 272, justifyContent: 'space-between' },
   header: { gap: spacing.md },

@@ -19,7 +19,7 @@ import { OPPONENT_ROW_HEIGHT } from './soloGeometry';
 /** Width of the name and the stepper; the chips get the rest. */
 const RESERVED_WIDTH = 276;
 /** Relative to the middle of the stepper's left edge, so the toast covers the nearest chip. */
-const TOAST_SLOT = { x: -62, y: -15, width: 62, height: 30, fontSize: 17 };
+const TOAST_SLOT = { x: -56, y: -15, width: 62, height: 30, fontSize: 17 };
 
 interface OpponentRowProps {
   seatIndex: number;
@@ -52,7 +52,7 @@ export function OpponentRow({ seatIndex, width, onOpenManager }: OpponentRowProp
           <View style={styles.status}>
             {isActive && <TurnTimer seatIndex={seatIndex} color={fixedColors.designation} />}
             {knockoutReason && (
-              <KnockoutLabel seatIndex={seatIndex} reason={knockoutReason} isNarrow />
+              <KnockoutLabel seatIndex={seatIndex} reason={knockoutReason} variant="inline" />
             )}
           </View>
         </View>
