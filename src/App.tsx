@@ -12,7 +12,7 @@ import { ServicesContext } from '@/hooks/useServices';
 import { StoresContext } from '@/hooks/useStores';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/services';
-import { fontAssets } from '@/theme/typography';
+import { fontAssets } from '@/theme/fontAssets';
 
 export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
