@@ -6,10 +6,12 @@ import { App } from '@/App';
 import { deviceServices } from '@/services/device/deviceServices';
 import type { Services } from '@/services/services';
 
+import { browserScanner } from './browserScanner';
 import { ignoreRetargetedClicks } from './ignoreRetargetedClicks';
 
 /** Replaces the device features that the browser preview lacks. */
 const browserStandIns: Partial<Services> = {
+  scanner: browserScanner,
   playHaptic: () => undefined,
   setKeepAwake: () => undefined,
 };

@@ -6,6 +6,7 @@ import { GameSetupScreen } from '@/screens/GameSetupScreen';
 import { HistoryScreen } from '@/screens/HistoryScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { ShareScreen } from '@/screens/ShareScreen';
 import { TableScreen } from '@/screens/TableScreen';
 
 import type { RouteParams } from './routes';
@@ -26,6 +27,7 @@ export function RootNavigator() {
         />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Share" component={ShareScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

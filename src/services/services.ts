@@ -1,3 +1,4 @@
+import type { Scanner } from './scanner';
 import type { Storage } from './storage';
 
 export type HapticKind = 'light' | 'medium' | 'selection' | 'warning' | 'success';
@@ -5,6 +6,7 @@ export type HapticKind = 'light' | 'medium' | 'selection' | 'warning' | 'success
 /** All I/O, time and randomness of the app. Each entry point supplies its own implementation. */
 export interface Services {
   storage: Storage;
+  scanner: Scanner;
   /** Milliseconds since the Unix epoch. */
   getTime(): number;
   /** Uniform in [0, 1). */

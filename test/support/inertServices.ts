@@ -13,6 +13,12 @@ export function getSeededRandomValue(): number {
 export function createInertServices(storage: Storage): Services {
   return {
     storage,
+    scanner: {
+      getPermission: async () => 'undetermined',
+      requestPermission: async () => 'blocked',
+      openSettings: async () => undefined,
+      ScannerView: () => null,
+    },
     getTime: () => Date.now(),
     getRandomValue: getSeededRandomValue,
     playHaptic: () => undefined,

@@ -3,6 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { HapticKind, Services } from '../services';
+import { cameraScanner } from './cameraScanner';
 
 const HAPTIC_EFFECTS: Record<HapticKind, () => Promise<void>> = {
   light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
@@ -18,6 +19,7 @@ export const deviceServices: Services = {
     set: (key, value) => AsyncStorage.setItem(key, value),
     remove: (key) => AsyncStorage.removeItem(key),
   },
+  scanner: cameraScanner,
   getTime: () => Date.now(),
   getRandomValue: () => Math.random(),
   playHaptic(kind) {

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Game, GameSnapshot, Seat } from '@/game/schema';
+import { useColors } from '@/theme/colorScheme';
+import { radius, spacing } from '@/theme/tokens';
+
+import { AppText } from '../common/AppText';
+import { SeatDot } from '../common/SeatDot';
+import { SectionLabel } from '../common/SectionLabel';
+import { formatInteger, formatPlayerCount } from '../formatting';
+
+const STATUS_SUFFIXES: Record<Game['status'], string> = {
+  active: '',
+  paused: ' · paused',
+  finished: ' · finished',
+};
+
+function SeatRow({ seat: { name, color, life, knockedOut } }: { seat: Seat }) {
+  const textColor = knockedOut ? 'secondaryText' : 'text';
+  return (
+    <View
+      testID="preview-seat"
+      accessible
+      aria-label={`${name}, ${life} life${knockedOut ? ', knocked out' : ''}`}
+      style={styles.row}
+    >
+      <SeatDot color={color} size="md" />
+      <AppText
+        weight="medium"
+        color={textColor}
+        scaling="compact"
+        numberOfLines={1}
+        style={styles.name}
+      >
+        {name}
+      </AppText>
+      <AppText
+        variant="heading"
+        weight="bold"
+        color={textColor}
+        scaling="compact"
+        style={knockedOut && styles.struck}
+      >
+        {formatInteger(life)}
+      </AppText>
+    </View>
+  );
+}
+
+export function GamePreview({ snapshot: { game, seats } }: { snapshot: GameSnapshot }) {
+  return (
+    <View style={[styles.preview, { backgroundColor: useColors().row }]}>
+      <SectionLabel>
+        {`${formatPlayerCount(seats.length)} · turn ${game.turnNumber}${STATUS_SUFFIXES[game.status]}`}
+      </SectionLabel>
+      {seats.map((seat) => (
+        <SeatRow key={seat.id} seat={seat} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: spacing.sm, padding: spacing.lg, borderRadius: radius.control },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  name: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});
