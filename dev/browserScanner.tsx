@@ -8,7 +8,8 @@ import { spacing } from '@/theme/tokens';
 
 /** Each failure stops the stand-in camera and leaves `permission` behind. */
 const FAILURES = [
-  { testID: 'scanner-deny', label: 'Deny', permission: 'blocked' },
+  { testID: 'scanner-deny', label: 'Deny', permission: 'denied' },
+  { testID: 'scanner-block', label: 'Block', permission: 'blocked' },
   { testID: 'scanner-reset', label: 'Reset', permission: 'undetermined' },
   { testID: 'scanner-fail', label: 'Fail', permission: 'granted' },
 ] as const;
@@ -74,7 +75,7 @@ export const browserScanner: Scanner = {
 };
 
 const styles = StyleSheet.create({
-  form: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.xxl + spacing.lg },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  failure: { flex: 1 },
+  form: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.xxl + spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.xs },
+  failure: { flexGrow: 1 },
 });

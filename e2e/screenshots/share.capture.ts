@@ -27,6 +27,7 @@ const SHARE_STATES: Record<string, ShareState> = {
   'share-scan-version': { frames: createJsonFrames({ v: 2 }) },
   'share-camera-undetermined': { testIds: ['scanner-reset'] },
   'share-camera-denied': { testIds: ['scanner-deny'] },
+  'share-camera-blocked': { testIds: ['scanner-block'] },
   'share-camera-unavailable': { testIds: ['scanner-fail'] },
   'share-confirm-open': { frames: createFrames(createMidGame()) },
   'share-confirm-replace': {

@@ -1,4 +1,7 @@
+import { StyleSheet, View } from 'react-native';
+
 import type { CameraAccess, CameraStatus } from '@/hooks/useCameraAccess';
+import { sizes, spacing } from '@/theme/tokens';
 
 import { Button } from '../common/Button';
 import { PageState } from '../common/PageState';
@@ -22,15 +25,19 @@ export function CameraAccessState(props: CameraAccessStateProps) {
     case 'denied':
     case 'blocked':
       return (
-        <>
-          <PageState
-            icon="camera-off"
-            title="Camera access is off"
-            text={EXPLANATION}
-            action={{ testID: 'camera-settings', label: 'Open settings', onPress: openSettings }}
-          />
-          {status === 'denied' && <Button {...allowAction} variant="secondary" />}
-        </>
+        <View style={styles.page}>
+          <View>
+            <PageState
+              icon="camera-off"
+              title="Camera access is off"
+              text={EXPLANATION}
+              action={{ testID: 'camera-settings', label: 'Open settings', onPress: openSettings }}
+            />
+          </View>
+          {status === 'denied' && (
+            <Button {...allowAction} variant="secondary" style={styles.secondAction} />
+          )}
+        </View>
       );
     case 'unavailable':
       return (
@@ -43,3 +50,15 @@ export function CameraAccessState(props: CameraAccessStateProps) {
       );
   }
 }
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxDialogWidth,
+  },
+  /** Aligns with the action of `PageState`, inside that component's padding. */
+  secondAction: { marginHorizontal: spacing.xl, marginTop: -spacing.md },
+});

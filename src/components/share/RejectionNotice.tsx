@@ -12,7 +12,7 @@ const INVALID_CODE_MESSAGE = {
   icon: 'qrcode-remove',
   tint: 'red',
   title: 'Not a game code',
-  text: 'Scan the code under Show game.',
+  text: 'Try the one in Show game.',
 } as const;
 
 const MESSAGES = {

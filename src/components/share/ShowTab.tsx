@@ -11,9 +11,11 @@ import { Card } from '../common/Card';
 import { SeatTotals } from '../common/SeatTotals';
 import { CyclingCode, QUIET_ZONE_RATIO } from './CyclingCode';
 
-const CARD_PADDING = spacing.sm;
+const CARD_PADDING = spacing.md;
 /** Keeps the whole code and its counter in view in a short window. */
-const MAX_HEIGHT_RATIO = 0.47;
+const MAX_HEIGHT_RATIO = 0.46;
+/** More totals than this need the width of the quiet zone too. */
+const MAX_ALIGNED_SEAT_COUNT = 4;
 
 export function ShowTab({ snapshot, transferId }: OutgoingTransfer) {
   const frames = useMemo(
@@ -23,18 +25,18 @@ export function ShowTab({ snapshot, transferId }: OutgoingTransfer) {
   const { width, height } = useWindowDimensions();
   const cardWidth = Math.min(width, sizes.maxContentWidth) - 2 * spacing.lg;
   const codeSize = Math.floor(Math.min(cardWidth - 2 * CARD_PADDING, height * MAX_HEIGHT_RATIO));
+  const totalsInsetRatio = snapshot.seats.length > MAX_ALIGNED_SEAT_COUNT ? 0 : QUIET_ZONE_RATIO;
 
   return (
     <>
       <Card style={styles.card}>
         <CyclingCode frames={frames} size={codeSize} />
-        <View style={{ width: codeSize * (1 - 2 * QUIET_ZONE_RATIO) }}>
+        <View style={{ width: codeSize * (1 - 2 * totalsInsetRatio) }}>
           <SeatTotals seats={snapshot.seats} />
         </View>
       </Card>
       <AppText color="secondaryText" align="center" scaling="control" style={styles.hint}>
-        On the other phone, choose Receive game and point it at this code
-        {frames.length > 1 ? ` until it has all ${frames.length} parts.` : '.'}
+        On the other phone, choose Receive game and point it at this code.
       </AppText>
     </>
   );

@@ -28,7 +28,8 @@ function ScannerView({ onScan, onError }: ScannerViewProps) {
       ref={cameraRef}
       facing="back"
       barcodeScannerSettings={BARCODE_SETTINGS}
-      onBarcodeScanned={({ data }) => onScan(data)}
+      // On Android, `data` is a display value that may omit part of `raw`.
+      onBarcodeScanned={({ raw, data }) => onScan(raw ?? data)}
       onCameraReady={Platform.OS === 'ios' ? checkLenses : undefined}
       onMountError={() => onError()}
       style={StyleSheet.absoluteFill}
