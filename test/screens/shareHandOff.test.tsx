@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { GameState } from '@/game/schema';
 import { loadAppStores } from '@/stores/appStores';
 
-import { advanceTime, launchGame, pressButton, tapTarget } from '../support/appDriver';
+import { advanceTime, launchGame, pressButton, selectWheelSector } from '../support/appDriver';
 import { FakeScanner } from '../support/FakeScanner';
 import {
   applyActions,
@@ -19,15 +19,9 @@ import { createFrames } from '../support/transfers';
 const HOUR_MS = 3_600_000;
 const SEAT_QUESTION = 'Which seat is yours?';
 
-async function selectWheelSector(testID: string) {
-  await tapTarget('table-menu');
-  await pressButton('menu-wheel');
-  await tapTarget(testID);
-}
-
 /** Opens Show from the Table, reads the codes and closes the sender's app. */
 async function readSenderFrames(): Promise<string[]> {
-  await selectWheelSector('wheel-show');
+  await selectWheelSector('show');
   const frames = await readShownFrames();
   screen.unmount();
   return frames;
@@ -44,7 +38,7 @@ async function receiveAtTable(currentGame: GameState, state: GameState) {
     currentGame,
     createTestServices({ scanner: new FakeScanner() }),
   );
-  await selectWheelSector('wheel-receive');
+  await selectWheelSector('receive');
   await acceptFrames(createFrames(state));
   return services;
 }
