@@ -30,10 +30,11 @@ interface RecentGamesProps {
 }
 
 export function RecentGames({ summaries, now, onOpen }: RecentGamesProps) {
+  const newestFirst = [...summaries].sort((first, second) => second.updatedAt - first.updatedAt);
   return (
     <Card>
       <SectionLabel>Recent games</SectionLabel>
-      {summaries.map((summary, index) => {
+      {newestFirst.map((summary, index) => {
         const { title, icon, color } = describeGame(summary);
         const details = [
           formatDay(summary.updatedAt, now),

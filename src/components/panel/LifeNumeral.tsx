@@ -13,7 +13,7 @@ import { durationsMs, radius } from '@/theme/tokens';
 import { fontFamilies, fontMetrics } from '@/theme/typography';
 
 import { formatInteger } from '../formatting';
-import { getCenter, toPositionStyle } from '../table/tableGeometry';
+import { toPositionStyle } from '../table/tableGeometry';
 import { UNDERLINE_SPACE, type PanelLayout } from './panelLayout';
 
 /** Totals that read as another number upside down. */
@@ -75,7 +75,7 @@ interface LifeNumeralProps {
 }
 
 /** The animated view does not subscribe to life, so a tap renders only the text. */
-export function LifeNumeral({ seatIndex, layout: { fontSize, digits } }: LifeNumeralProps) {
+export function LifeNumeral({ seatIndex, layout: { fontSize, line } }: LifeNumeralProps) {
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -84,15 +84,8 @@ export function LifeNumeral({ seatIndex, layout: { fontSize, digits } }: LifeNum
     scale.set(withSequence(withTiming(PULSE_SCALE, timing), withTiming(1, timing)));
   }
 
-  const center = getCenter(digits);
-  const lineBox = {
-    x: 0,
-    y: center.y - fontSize * fontMetrics.digitCenter,
-    width: center.x * 2,
-    height: fontSize * fontMetrics.lineHeight,
-  };
   return (
-    <Animated.View style={[toPositionStyle(lineBox), styles.line, pulseStyle]}>
+    <Animated.View style={[toPositionStyle(line), styles.line, pulseStyle]}>
       <LifeText seatIndex={seatIndex} fontSize={fontSize} onChange={startPulse} />
     </Animated.View>
   );

@@ -2,7 +2,7 @@ import type { Rectangle } from '@/game/layouts';
 import { clampToRange } from '@/game/limits';
 import { fontMetrics } from '@/theme/typography';
 
-import { createCenteredRectangle, getCenter, type Size } from '../table/tableGeometry';
+import { createCenteredRectangle, type Size } from '../table/tableGeometry';
 
 /** Height that the name and the chips cover at the near edge. */
 export const FOOTER_HEIGHT = 38;
@@ -35,6 +35,8 @@ export interface ToastSlot extends Rectangle {
 export interface PanelLayout {
   fontSize: number;
   digits: Rectangle;
+  /** The full-width text line that contains the digits. */
+  line: Rectangle;
   minusSign: Rectangle;
   plusSign: Rectangle;
   toast: ToastSlot;
@@ -88,13 +90,18 @@ function createLayout(input: PanelLayoutInput, fontSize: number): PanelLayout {
     frame.height - FOOTER_HEIGHT - UNDERLINE_SPACE * fontSize - digitSize.height / 2;
   const center = { x: frame.width / 2, y: Math.min(frame.height / 2, maxCenterY) };
   const digits = createCenteredRectangle(center, digitSize);
+  const line = {
+    x: 0,
+    y: center.y - fontSize * fontMetrics.digitCenter,
+    width: frame.width,
+    height: fontSize * fontMetrics.lineHeight,
+  };
 
   const signZoneWidth = getSignZoneWidth(frame);
   const shortSide = Math.min(frame.width, frame.height);
   const signLength = clampToRange(shortSide * 0.085, SIGN_LENGTH_RANGE);
   const signSize = { width: signLength, height: signLength };
-  const createSign = (x: number) =>
-    createCenteredRectangle({ x, y: getCenter(digits).y }, signSize);
+  const createSign = (x: number) => createCenteredRectangle({ x, y: center.y }, signSize);
   const plusSign = createSign(frame.width - signZoneWidth * 0.55);
 
   const isClearOf = (rectangle: Rectangle, others: Rectangle[]) =>
@@ -107,10 +114,11 @@ function createLayout(input: PanelLayoutInput, fontSize: number): PanelLayout {
   return {
     fontSize,
     digits,
+    line,
     minusSign: createSign(signZoneWidth * 0.55),
     plusSign,
     toast: toast ?? slots[slots.length - 1] ?? { ...plusSign, fontSize: TOAST_FONT_RANGE.min },
-    isClear: toast !== undefined && isClearOf(digits, obstacles),
+    isClear: toast !== undefined && line.y >= 1 && isClearOf(digits, obstacles),
   };
 }
 
