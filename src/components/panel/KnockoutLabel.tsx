@@ -28,7 +28,7 @@ export function KnockoutLabel({ seatIndex, reason, variant }: KnockoutLabelProps
   const isNarrow = variant !== 'wide';
   const isCommander = reason === 'commander';
   return (
-    <View style={styles.label}>
+    <View style={[styles.label, variant === 'inline' && styles.inline]}>
       {!isNarrow && <Icon name={reason === 'manual' ? 'flag-variant' : 'skull'} size="sm" />}
       <View
         testID={`seat-${seatIndex}-knockout`}
@@ -44,7 +44,7 @@ export function KnockoutLabel({ seatIndex, reason, variant }: KnockoutLabelProps
             color="secondaryText"
             scaling="fixed"
             numberOfLines={1}
-            style={[styles.line, styles.lines]}
+            style={[styles.line, variant === 'inline' && styles.source]}
           >
             {isNarrow ? sourceName : `from ${sourceName}`}
           </AppText>
@@ -57,6 +57,7 @@ export function KnockoutLabel({ seatIndex, reason, variant }: KnockoutLabelProps
 const styles = StyleSheet.create({
   label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   lines: { flexShrink: 1 },
-  inline: { flexDirection: 'row', gap: spacing.xs },
-  line: { lineHeight: 14 },
+  inline: { flex: 1, flexDirection: 'row', gap: spacing.xs },
+  source: { flex: 1 },
+  line: { lineHeight: 14, flexShrink: 0 },
 });

@@ -67,7 +67,13 @@ export function PanelFooter({ seatIndex, width, onOpenManager }: PanelFooterProp
           onOpenManager={onOpenManager}
         />
         {knockoutReason && (
-          <View style={[footerStyles.pill, styles.knockoutPill, { maxWidth: width / 2 }]}>
+          <View
+            style={[
+              footerStyles.pill,
+              styles.knockoutPill,
+              { maxWidth: width * (isNarrow ? 0.5 : 0.6) },
+            ]}
+          >
             <KnockoutLabel
               seatIndex={seatIndex}
               reason={knockoutReason}

@@ -2,7 +2,7 @@ import type { Rectangle } from '@/game/layouts';
 import { clampToRange } from '@/game/limits';
 import { fontMetrics } from '@/theme/typography';
 
-import { createCenteredRectangle, type Size } from '../table/tableGeometry';
+import { createCenteredRectangle, getCenter, type Size } from '../table/tableGeometry';
 
 /** Height that the name and the chips cover at the near edge. */
 export const FOOTER_HEIGHT = 38;
@@ -10,6 +10,8 @@ export const FOOTER_HEIGHT = 38;
 export const UNDERLINE_SPACE = 0.13;
 
 const MARGIN = 4;
+/** Space around the table controls. */
+const CLEARANCE = 3;
 const MIN_FONT_SIZE = 24;
 const SHRINK_FACTOR = 0.97;
 /** Numeral font size at text size M, as fractions of the panel. The smaller result applies. */
@@ -17,6 +19,7 @@ const FONT_SIZE_FRACTIONS = { height: 0.6, width: 0.46 };
 /** Toast size in units of its font size: wide enough for an icon and "+10". */
 const TOAST_SIZE_EM = { width: 3.6, height: 1.65 };
 const TOAST_FONT_RANGE = { min: 16, max: 28 };
+const MAX_SIGN_INSET = 40;
 const SIGN_LENGTH_RANGE = { min: 17, max: 32 };
 
 export interface PanelLayoutInput {
@@ -53,8 +56,14 @@ export function areOverlapping(first: Rectangle, second: Rectangle): boolean {
   );
 }
 
+function addClearance(rectangle: Rectangle): Rectangle {
+  const { width, height } = rectangle;
+  const size = { width: width + 2 * CLEARANCE, height: height + 2 * CLEARANCE };
+  return createCenteredRectangle(getCenter(rectangle), size);
+}
+
 function getSignZoneWidth(frame: Size): number {
-  return clampToRange(frame.width * 0.14, { min: 32, max: 80 });
+  return clampToRange(frame.width * 0.17, { min: 34, max: 110 });
 }
 
 /** Lists the slots at the digits' upper right in order of preference: beside, then above. */
@@ -76,7 +85,7 @@ function listToastSlots(input: PanelLayoutInput, digits: Rectangle, fontSize: nu
       .map((y) => ({ x: besideX, y })),
     ...aboveXs
       .filter((x) => x <= aboveX && x + width / 2 >= frame.width / 2)
-      .map((x) => ({ x, y: digits.y - height - MARGIN / 2 })),
+      .map((x) => ({ x, y: digits.y - height - MARGIN })),
   ].map((position) => ({ ...position, width, height, fontSize }));
 }
 
@@ -97,12 +106,12 @@ function createLayout(input: PanelLayoutInput, fontSize: number): PanelLayout {
     height: fontSize * fontMetrics.lineHeight,
   };
 
-  const signZoneWidth = getSignZoneWidth(frame);
+  const signInset = Math.min(getSignZoneWidth(frame) * 0.48, MAX_SIGN_INSET);
   const shortSide = Math.min(frame.width, frame.height);
   const signLength = clampToRange(shortSide * 0.085, SIGN_LENGTH_RANGE);
   const signSize = { width: signLength, height: signLength };
   const createSign = (x: number) => createCenteredRectangle({ x, y: center.y }, signSize);
-  const plusSign = createSign(frame.width - signZoneWidth * 0.55);
+  const plusSign = createSign(frame.width - signInset);
 
   const isClearOf = (rectangle: Rectangle, others: Rectangle[]) =>
     rectangle.y >= MARGIN && !others.some((other) => areOverlapping(rectangle, other));
@@ -115,7 +124,7 @@ function createLayout(input: PanelLayoutInput, fontSize: number): PanelLayout {
     fontSize,
     digits,
     line,
-    minusSign: createSign(signZoneWidth * 0.55),
+    minusSign: createSign(signInset),
     plusSign,
     toast: toast ?? slots[slots.length - 1] ?? { ...plusSign, fontSize: TOAST_FONT_RANGE.min },
     isClear: toast !== undefined && line.y >= 1 && isClearOf(digits, obstacles),
@@ -126,14 +135,15 @@ function createLayout(input: PanelLayoutInput, fontSize: number): PanelLayout {
 export function getPanelLayout(input: PanelLayoutInput): PanelLayout {
   const { frame, textScale } = input;
   // One digit is sized like two, so the numeral keeps its size when life falls below 10.
-  const sizedInput = { ...input, characterCount: Math.max(2, input.characterCount) };
+  const characterCount = Math.max(2, input.characterCount);
+  const sizedInput = { ...input, characterCount, obstacles: input.obstacles.map(addClearance) };
   const availableWidth = frame.width - 2 * getSignZoneWidth(frame);
   let layout = createLayout(
     sizedInput,
     Math.min(
       frame.height * FONT_SIZE_FRACTIONS.height * textScale,
       frame.width * FONT_SIZE_FRACTIONS.width * textScale,
-      availableWidth / (sizedInput.characterCount * fontMetrics.digitWidth),
+      availableWidth / (characterCount * fontMetrics.digitWidth),
     ),
   );
   while (!layout.isClear && layout.fontSize > MIN_FONT_SIZE) {

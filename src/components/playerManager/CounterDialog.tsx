@@ -65,7 +65,7 @@ export function CounterDialog({ seatIndex, counter, onClose }: CounterDialogProp
           <TextField
             testID="counter-label-input"
             label="Label"
-            placeholder="What are you counting?"
+            placeholder="Such as Clues"
             maxLength={MAX_LABEL_LENGTH}
             value={label}
             onChangeText={setLabel}

@@ -38,13 +38,7 @@ export function ManagerHeader({ seatIndex, onPressLife, onClose }: ManagerHeader
         </SeatGradient>
       </Touchable>
       <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant="heading"
-          weight="bold"
-          scaling="compact"
-          numberOfLines={knockedOut ? 1 : 2}
-        >
+        <AppText role="heading" variant="heading" weight="bold" scaling="compact" numberOfLines={1}>
           {name}
         </AppText>
         {knockedOut && (
