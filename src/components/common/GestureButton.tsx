@@ -37,7 +37,7 @@ interface GestureButtonProps extends PressHandlers {
 /** A button that works while other fingers are on the screen. */
 export function GestureButton({ label, style, children, ...handlers }: GestureButtonProps) {
   const { hold, tap, pressProgress } = usePressGesture(handlers);
-  const gesture = useMemo(() => Gesture.Race(hold, tap), [hold, tap]);
+  const gesture = useMemo(() => Gesture.Race(tap, hold), [tap, hold]);
   const restingOpacity = handlers.disabled ? opacities.disabled : 1;
   const pressedOpacityDrop = 1 - opacities.pressed;
   const animatedStyle = useAnimatedStyle(() => ({

@@ -1,10 +1,11 @@
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withSequence,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 
 import { useGameStore, useSeat } from '@/hooks/useStores';
@@ -21,22 +22,10 @@ const UNDERLINED_TOTALS = new Set([6, 9, 66, 68, 86, 89, 98, 99]);
 const PULSE_SCALE = 1.06;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface LifeTextProps {
-  seatIndex: number;
-  fontSize: number;
-  onChange(): void;
-}
-
-function LifeText({ seatIndex, fontSize, onChange }: LifeTextProps) {
+function LifeText({ seatIndex, fontSize }: { seatIndex: number; fontSize: number }) {
   const life = useSeat(seatIndex, (seat) => seat.life);
   const name = useSeat(seatIndex, (seat) => seat.name);
   const changeLife = useGameStore((store) => store.changeLife);
-
-  const previousLife = useRef(life);
-  useEffect(() => {
-    if (life !== previousLife.current) onChange();
-    previousLife.current = life;
-  }, [life, onChange]);
 
   const underlineHeight = fontSize * UNDERLINE_SPACE * 0.45;
   const baseline = fontSize * (fontMetrics.digitCenter + fontMetrics.digitHeight / 2);
@@ -69,6 +58,19 @@ function LifeText({ seatIndex, fontSize, onChange }: LifeTextProps) {
   );
 }
 
+/** Pulses `scale` after each life change, in a render that follows the one of the new total. */
+function PulseTrigger({ seatIndex, scale }: { seatIndex: number; scale: SharedValue<number> }) {
+  const life = useDeferredValue(useSeat(seatIndex, (seat) => seat.life));
+  const previousLife = useRef(life);
+  useEffect(() => {
+    if (life === previousLife.current) return;
+    previousLife.current = life;
+    const timing = { duration: durationsMs.pulse / 2 };
+    scale.set(withSequence(withTiming(PULSE_SCALE, timing), withTiming(1, timing)));
+  }, [life, scale]);
+  return null;
+}
+
 interface LifeNumeralProps {
   seatIndex: number;
   layout: PanelLayout;
@@ -79,14 +81,10 @@ export function LifeNumeral({ seatIndex, layout: { fontSize, line } }: LifeNumer
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
-  function startPulse() {
-    const timing = { duration: durationsMs.pulse / 2 };
-    scale.set(withSequence(withTiming(PULSE_SCALE, timing), withTiming(1, timing)));
-  }
-
   return (
     <Animated.View style={[toPositionStyle(line), styles.line, pulseStyle]}>
-      <LifeText seatIndex={seatIndex} fontSize={fontSize} onChange={startPulse} />
+      <LifeText seatIndex={seatIndex} fontSize={fontSize} />
+      <PulseTrigger seatIndex={seatIndex} scale={scale} />
     </Animated.View>
   );
 }

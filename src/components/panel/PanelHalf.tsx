@@ -36,7 +36,7 @@ export function PanelHalf({ seatIndex, direction, rotation, onSwipeUp }: PanelHa
 
   const { hold, tap, pressProgress } = usePressGesture(handlers);
   const swipe = useSwipeUpGesture(testID, rotation, onSwipeUp);
-  const gesture = useMemo(() => Gesture.Race(swipe, hold, tap), [swipe, hold, tap]);
+  const gesture = useMemo(() => Gesture.Race(tap, hold, swipe), [tap, hold, swipe]);
   const shadeStyle = useAnimatedStyle(() => ({ opacity: pressProgress.get() }));
 
   return (
