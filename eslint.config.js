@@ -30,6 +30,11 @@ module.exports = defineConfig([
     files: ['**/*.ts', '**/*.tsx'],
     rules: { '@typescript-eslint/no-explicit-any': 'error', 'no-empty': 'error' },
   },
+  {
+    // Metro resolves optional assets only through `require`.
+    files: ['src/services/device/deviceReferenceLoader.ts'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.dat$'] }] },
+  },
   restrictImports(['src/**', 'index.ts']),
   ...LAYERS.slice(1).map((layer, index) =>
     restrictImports([`src/${layer}/**`], {

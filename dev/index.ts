@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 
 import { browserScanner } from './browserScanner';
 import { ignoreRetargetedClicks } from './ignoreRetargetedClicks';
+import { devReferenceLoader } from './reference/devReferenceLoader';
 
 /** Replaces the device features that the browser preview lacks. */
 const browserStandIns: Partial<Services> = {
@@ -18,6 +19,7 @@ const browserStandIns: Partial<Services> = {
 
 const services: Services = {
   ...deviceServices,
+  referenceLoader: devReferenceLoader,
   ...(Platform.OS === 'web' ? browserStandIns : {}),
 };
 

@@ -1,10 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { CardDetailScreen } from '@/screens/CardDetailScreen';
 import { FirstPlayerRollScreen } from '@/screens/FirstPlayerRollScreen';
 import { GameSetupScreen } from '@/screens/GameSetupScreen';
 import { HistoryScreen } from '@/screens/HistoryScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
+import { ReferenceSearchScreen } from '@/screens/ReferenceSearchScreen';
+import { RuleDetailScreen } from '@/screens/RuleDetailScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { ShareScreen } from '@/screens/ShareScreen';
 import { TableScreen } from '@/screens/TableScreen';
@@ -28,6 +31,9 @@ export function RootNavigator() {
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="ReferenceSearch" component={ReferenceSearchScreen} />
+        <Stack.Screen name="CardDetail" component={CardDetailScreen} />
+        <Stack.Screen name="RuleDetail" component={RuleDetailScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -17,6 +17,9 @@ export type RouteParams = {
   Settings: undefined;
 
   ReferenceSearch: undefined;
+  CardDetail: { oracleId: string };
+  /** With `term`, the glossary definition of that keyword precedes its rule. */
+  RuleDetail: { ruleNumber: string } | { term: string };
 
   Share: { tab: 'show' | 'receive' };
 };

@@ -1,3 +1,4 @@
+import type { ReferenceLoader } from './referenceLoader';
 import type { Scanner } from './scanner';
 import type { Storage } from './storage';
 
@@ -7,6 +8,7 @@ export type HapticKind = 'light' | 'medium' | 'selection' | 'warning' | 'success
 export interface Services {
   storage: Storage;
   scanner: Scanner;
+  referenceLoader: ReferenceLoader;
   /** Milliseconds since the Unix epoch. */
   getTime(): number;
   /** Uniform in [0, 1). */

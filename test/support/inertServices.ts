@@ -19,6 +19,7 @@ export function createInertServices(storage: Storage): Services {
       openSettings: async () => undefined,
       ScannerView: () => null,
     },
+    referenceLoader: { get: async () => null },
     getTime: () => Date.now(),
     getRandomValue: getSeededRandomValue,
     playHaptic: () => undefined,

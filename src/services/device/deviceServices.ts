@@ -4,6 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { HapticKind, Services } from '../services';
 import { cameraScanner } from './cameraScanner';
+import { deviceReferenceLoader } from './deviceReferenceLoader';
 
 const HAPTIC_EFFECTS: Record<HapticKind, () => Promise<void>> = {
   light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
@@ -20,6 +21,7 @@ export const deviceServices: Services = {
     remove: (key) => AsyncStorage.removeItem(key),
   },
   scanner: cameraScanner,
+  referenceLoader: deviceReferenceLoader,
   getTime: () => Date.now(),
   getRandomValue: () => Math.random(),
   playHaptic(kind) {
