@@ -11,8 +11,7 @@ export interface RefRule {
 
 export interface RulePage {
   rule: RefRule;
-  /** The ancestors of `rule`, outermost first. */
-  ancestors: RefRule[];
+  parent: RefRule | null;
   /** The rules below `rule` in document order, without the contents of titled rules. */
   descendants: RefRule[];
 }
@@ -47,12 +46,16 @@ export function findRule(dataset: Dataset, number: string): RefRule | null {
   return ruleIndex === -1 ? null : getRule(dataset, ruleIndex);
 }
 
-/** Returns the ancestors of rule `number`, outermost first. */
-export function getAncestors(dataset: Dataset, number: string): RefRule[] {
+function findParent(dataset: Dataset, number: string): RefRule | null {
   const parentNumber = getParentNumber(number);
-  if (parentNumber === null) return [];
-  const parent = findRule(dataset, parentNumber);
-  return [...getAncestors(dataset, parentNumber), ...(parent ? [parent] : [])];
+  return parentNumber === null ? null : findRule(dataset, parentNumber);
+}
+
+/** Returns the nearest title above rule `number`. */
+export function findTopic(dataset: Dataset, number: string): string | undefined {
+  const parent = findParent(dataset, number);
+  if (!parent) return undefined;
+  return hasTitle(parent) ? parent.text : findTopic(dataset, parent.number);
 }
 
 /** Compares whole number parts, so 702.19 does not contain 702.190. */
@@ -65,8 +68,7 @@ function isDescendant(number: string, ancestorNumber: string): boolean {
 /** Returns the page that shows rule `number`. A subrule is shown on the page of its parent. */
 export function findRulePage(dataset: Dataset, number: string): RulePage | null {
   const numbers = dataset.rules.number;
-  const parentNumber = isSubrule(number) ? getParentNumber(number) : null;
-  const pageNumber = parentNumber && numbers.includes(parentNumber) ? parentNumber : number;
+  const pageNumber = (isSubrule(number) ? findParent(dataset, number)?.number : null) ?? number;
   const pageIndex = numbers.indexOf(pageNumber);
   if (pageIndex === -1) return null;
 
@@ -78,6 +80,6 @@ export function findRulePage(dataset: Dataset, number: string): RulePage | null 
     descendants.push(rule);
     titledNumber = hasTitle(rule) ? rule.number : null;
   }
-  const ancestors = getAncestors(dataset, pageNumber);
-  return { rule: getRule(dataset, pageIndex), ancestors, descendants };
+  const parent = findParent(dataset, pageNumber);
+  return { rule: getRule(dataset, pageIndex), parent, descendants };
 }

@@ -21,6 +21,9 @@ const HYBRID_LAYOUT = [
   { scale: 0.44, offset: 0.17 },
 ];
 
+/** The Phyrexian glyph is narrow, so it is drawn larger than the others. */
+const PHYREXIAN_SCALE = 1.25;
+
 /** A hard diagonal edge between the two halves. */
 const HYBRID_SPLIT = {
   start: { x: 0, y: 0 },
@@ -81,10 +84,11 @@ export function ManaSymbol({ symbol, diameter, style }: ManaSymbolProps) {
           style={styles.layer}
         />
       )}
-      {(secondPart ? HYBRID_LAYOUT : SINGLE_LAYOUT).map((layout, index) => (
+      {(secondPart ? HYBRID_LAYOUT : SINGLE_LAYOUT).map(({ scale, offset }, index) => (
         <Glyph
           key={index}
-          {...layout}
+          scale={isPhyrexian ? scale * PHYREXIAN_SCALE : scale}
+          offset={offset}
           code={isPhyrexian ? 'H' : (parts[index] ?? '')}
           diameter={diameter}
         />

@@ -6,7 +6,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { FACE_SEPARATOR, getCard } from '@/reference/cards';
 import { findHighlights, getExcerpt } from '@/reference/highlights';
 import { getKeyword } from '@/reference/keywords';
-import { getAncestors, getRule, hasTitle } from '@/reference/rules';
+import { findTopic, getRule, hasTitle } from '@/reference/rules';
 import type { SearchCategory } from '@/reference/search';
 import { splitAtRanges } from '@/reference/segments';
 import { sizes, spacing } from '@/theme/tokens';
@@ -88,7 +88,7 @@ function RuleResult({ itemIndex, query }: ResultProps) {
   const navigation = useAppNavigation();
   const dataset = useDataset();
   const rule = getRule(dataset, itemIndex);
-  const context = getAncestors(dataset, rule.number).filter(hasTitle).pop()?.text;
+  const topic = findTopic(dataset, rule.number);
   const isTitled = hasTitle(rule);
   const text = <HighlightedText text={getExcerpt(rule.text, query)} query={query} />;
   return (
@@ -98,10 +98,10 @@ function RuleResult({ itemIndex, query }: ResultProps) {
           <AppText weight="semibold" color="primary">
             {rule.number}
           </AppText>{' '}
-          {isTitled ? text : context}
+          {isTitled ? text : topic}
         </>
       }
-      subtitle={isTitled ? (context ?? 'Comprehensive Rules') : text}
+      subtitle={isTitled ? (topic ?? 'Comprehensive Rules') : text}
       trailing={<Icon name="chevron-right" color="secondaryText" />}
       onPress={() => navigation.navigate('RuleDetail', { ruleNumber: rule.number })}
     />

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useDataset } from '@/hooks/useReference';
 import { useAppNavigation } from '@/navigation/routes';
 import type { RefKeyword } from '@/reference/keywords';
-import { hasTitle, isSubrule, type RefRule, type RulePage } from '@/reference/rules';
+import { findTopic, hasTitle, isSubrule, type RefRule, type RulePage } from '@/reference/rules';
 import { useColors } from '@/theme/colorScheme';
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -39,7 +40,7 @@ function ParentLink({ parent }: { parent: RefRule }) {
       onPress={() => navigation.push('RuleDetail', { ruleNumber: parent.number })}
       style={styles.parentLink}
     >
-      <AppText variant="caption" weight="medium" color="secondaryText" style={styles.parentTitle}>
+      <AppText variant="caption" weight="medium" color="secondaryText" style={styles.shrinkingText}>
         {parent.number}. {parent.text}
       </AppText>
       <Icon name="chevron-right" size="sm" color="secondaryText" />
@@ -48,8 +49,7 @@ function ParentLink({ parent }: { parent: RefRule }) {
 }
 
 /** The rule that a page is about, with a link to the section that contains it. */
-export function PageRuleCard({ page: { rule, ancestors } }: { page: RulePage }) {
-  const parent = ancestors[ancestors.length - 1];
+export function PageRuleCard({ page: { rule, parent } }: { page: RulePage }) {
   return (
     <Card style={[styles.pageRule, parent && styles.pageRuleWithParent]}>
       {parent && <ParentLink parent={parent} />}
@@ -58,7 +58,7 @@ export function PageRuleCard({ page: { rule, ancestors } }: { page: RulePage }) 
           {rule.number}
         </AppText>
         {hasTitle(rule) && (
-          <AppText role="heading" variant="title" style={styles.parentTitle}>
+          <AppText role="heading" variant="title" style={styles.shrinkingText}>
             {rule.text}
           </AppText>
         )}
@@ -92,9 +92,12 @@ export function RuleLinkCard({ rule }: { rule: RefRule }) {
   );
 }
 
+/** A highlighted subrule names its topic, because the page's heading may be scrolled away. */
 export function SubruleCard({ rule, isHighlighted }: { rule: RefRule; isHighlighted: boolean }) {
+  const dataset = useDataset();
   const colors = useColors();
   const highlight = { backgroundColor: colors.primaryTint, outlineColor: colors.primary };
+  const topic = isHighlighted ? findTopic(dataset, rule.number) : undefined;
   return (
     <Card
       testID={isHighlighted ? 'highlighted-subrule' : 'subrule'}
@@ -105,7 +108,7 @@ export function SubruleCard({ rule, isHighlighted }: { rule: RefRule; isHighligh
         weight="semibold"
         color="primary"
       >
-        {rule.number}
+        {topic ? `${rule.number} · ${topic}` : rule.number}
       </AppText>
       <View style={styles.paragraphs}>
         <RuleText text={rule.text} />
@@ -126,7 +129,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginBottom: -spacing.sm,
   },
-  parentTitle: { flexShrink: 1 },
+  shrinkingText: { flexShrink: 1 },
   paragraphs: { gap: spacing.sm },
   subrule: { gap: spacing.xs },
   highlight: {

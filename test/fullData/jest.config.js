@@ -1,0 +1,5 @@
+module.exports = {
+  rootDir: '../..',
+  testMatch: ['<rootDir>/test/fullData/*.check.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+};
