@@ -2,6 +2,7 @@ import { getCardName } from '@/reference/cards';
 import { DATASET_VERSION, type Dataset } from '@/reference/dataset';
 import { hasTitle, isHeading } from '@/reference/rules';
 
+import { createDictionary } from './createDictionary';
 import {
   compareStrings,
   createNameIndex,
@@ -51,6 +52,10 @@ export function createDataset(sources: DatasetSources): Dataset {
   const rulingsByCard = getRulingsByCard(sources);
   const dates = deduplicateValues(getColumn(rulingsByCard.flat(), 'publishedAt'));
   const texts = deduplicateValues(getColumn(rulingsByCard.flat(), 'comment'));
+  const { dictionary, encodeText } = createDictionary([
+    ...faces.flatMap((face) => [face.typeLine, face.text]),
+    ...texts.distinctValues,
+  ]);
   const newestRulingDate = getColumn(sources.rulings, 'publishedAt').sort().at(-1);
   const keywords = createKeywords(rulesDocument);
   const keywordLinks = createKeywordLinks(keywords);
@@ -67,8 +72,8 @@ export function createDataset(sources: DatasetSources): Dataset {
     faces: {
       name: getColumn(faces, 'name'),
       manaCost: getColumn(faces, 'manaCost'),
-      typeLine: getColumn(faces, 'typeLine'),
-      text: getColumn(faces, 'text'),
+      typeLine: getColumn(faces, 'typeLine').map(encodeText),
+      text: getColumn(faces, 'text').map(encodeText),
       colors: getColumn(faces, 'colors'),
       power: getColumn(faces, 'power'),
       toughness: getColumn(faces, 'toughness'),
@@ -77,7 +82,8 @@ export function createDataset(sources: DatasetSources): Dataset {
     },
     rulings: { dateIndex: dates.indexes, textIndex: texts.indexes },
     rulingDates: dates.distinctValues,
-    rulingTexts: texts.distinctValues,
+    rulingTexts: texts.distinctValues.map(encodeText),
+    dictionary,
     rules: { number: getColumn(rules, 'number'), text: getColumn(rules, 'text') },
     keywords: {
       term: getColumn(keywords, 'term'),

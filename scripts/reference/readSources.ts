@@ -22,7 +22,7 @@ const bulkDataSchema = v.object({
 type Location = { path: string } | { url: string; date?: string };
 
 function decodeText(bytes: Uint8Array): string {
-  return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  return new TextDecoder('utf-8', { fatal: true }).decode(bytes).normalize();
 }
 
 function decodeGzipText(bytes: Uint8Array): string {

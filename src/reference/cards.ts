@@ -1,4 +1,5 @@
 import { getRun, type Dataset } from './dataset';
+import { decodeWords } from './wordCodes';
 
 export const FACE_SEPARATOR = ' // ';
 
@@ -21,15 +22,15 @@ export function getCardName(faces: CardFace[]): string {
   return faces.map((face) => face.name).join(FACE_SEPARATOR);
 }
 
-export function getCard({ cards, faces }: Dataset, cardIndex: number): RefCard {
+export function getCard({ cards, faces, dictionary }: Dataset, cardIndex: number): RefCard {
   const { start, end } = getRun(cards.faceEnd, { start: cardIndex, end: cardIndex + 1 });
   const cardFaces = faces.name.slice(start, end).map((name, offset) => {
     const getValue = (column: string[]) => column[start + offset] ?? '';
     return {
       name,
       manaCost: getValue(faces.manaCost),
-      typeLine: getValue(faces.typeLine),
-      text: getValue(faces.text),
+      typeLine: decodeWords(dictionary, getValue(faces.typeLine)),
+      text: decodeWords(dictionary, getValue(faces.text)),
       colors: getValue(faces.colors),
       power: getValue(faces.power),
       toughness: getValue(faces.toughness),
@@ -43,10 +44,10 @@ export function getCard({ cards, faces }: Dataset, cardIndex: number): RefCard {
 
 /** Returns the card's rulings, oldest first. */
 export function getRulings(dataset: Dataset, cardIndex: number): RefRuling[] {
-  const { cards, rulings, rulingDates, rulingTexts } = dataset;
+  const { cards, rulings, rulingDates, rulingTexts, dictionary } = dataset;
   const { start, end } = getRun(cards.rulingEnd, { start: cardIndex, end: cardIndex + 1 });
   return rulings.textIndex.slice(start, end).map((textIndex, offset) => ({
     publishedAt: rulingDates[rulings.dateIndex[start + offset] ?? 0] ?? '',
-    comment: rulingTexts[textIndex] ?? '',
+    comment: decodeWords(dictionary, rulingTexts[textIndex] ?? ''),
   }));
 }

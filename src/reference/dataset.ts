@@ -65,6 +65,8 @@ export const datasetSchema = v.object({
   rulings: createTableSchema({ dateIndex: numbers, textIndex: numbers }),
   rulingDates: strings,
   rulingTexts: strings,
+  /** `faces.typeLine`, `faces.text` and `rulingTexts` hold codes of these words. */
+  dictionary: strings,
 
   /** Chapters, sections, rules and subrules in document order. */
   rules: createTableSchema({ number: strings, text: strings }),

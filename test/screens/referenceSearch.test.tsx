@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, typeText } from '../support/appDriver';
+import { advanceTime, pressButton, tapTarget, typeText } from '../support/appDriver';
 import { sampleDataset } from '../support/referenceData';
 import {
   createSampleLoader,
@@ -38,6 +38,28 @@ test('Back returns to Settings when Reference was opened there', async () => {
   await pressButton('back');
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test('Back returns to the Table when Reference was opened from its menu', async () => {
+  await launchWithLoader();
+  await pressButton('recent-game');
+  await tapTarget('table-menu');
+  await openReference();
+
+  await pressButton('back');
+
+  expect(screen.getByTestId('turn-button')).toBeOnTheScreen();
+});
+
+test('Back returns to the Player Manager when Reference was opened there', async () => {
+  await launchWithLoader();
+  await pressButton('recent-game');
+  await tapTarget('seat-0-name');
+  await openReference();
+
+  await pressButton('back');
+
+  expect(screen.getByTestId('manager')).toBeOnTheScreen();
 });
 
 test('the loading state shows until the dataset arrives', async () => {

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useDataset } from '@/hooks/useReference';
 import { useAppNavigation } from '@/navigation/routes';
 import { findRuleLinks, type Link } from '@/reference/ruleLinks';
-import { splitSegments } from '@/reference/segments';
+import { describeSymbols, splitSegments } from '@/reference/segments';
 import { useColors } from '@/theme/colorScheme';
 import { fontFamilies } from '@/theme/typography';
 
@@ -31,9 +31,17 @@ export function LinkedText({ text, links, linkTestID, ...typography }: LinkedTex
   const diameter = Math.round(fontSize * SYMBOL_RATIO);
   const symbolStyle = { transform: [{ translateY: fontSize * SYMBOL_DROP_RATIO }] };
 
+  const segments = splitSegments(text, links);
+  // A screen reader on the phone skips views inside text.
+  const label = segments.some(({ symbol }) => symbol) ? describeSymbols(text) : undefined;
+
   return (
-    <AppText {...typography} style={{ lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO) }}>
-      {splitSegments(text, links).map(({ text: segmentText, symbol, ruleNumber }, index) => {
+    <AppText
+      {...typography}
+      aria-label={label}
+      style={{ lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO) }}
+    >
+      {segments.map(({ text: segmentText, symbol, ruleNumber }, index) => {
         if (symbol) {
           return (
             <View key={index} style={styles.symbol}>
