@@ -35,6 +35,11 @@ module.exports = defineConfig([
     files: ['src/services/device/deviceReferenceLoader.ts'],
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.dat$'] }] },
   },
+  {
+    // The dataset is generated, so a fresh clone lacks it.
+    files: ['scripts/benchmark/reference.hermes.ts'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['\\.dat$'] }] },
+  },
   restrictImports(['src/**', 'index.ts']),
   ...LAYERS.slice(1).map((layer, index) =>
     restrictImports([`src/${layer}/**`], {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findHighlights, getExcerpt } from '@/reference/highlights';
 import { describeSymbols, splitSegments } from '@/reference/segments';

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
@@ -16,22 +16,43 @@ interface DetailListProps<Item> {
   footer?: ReactNode;
 }
 
-/** The column of cards on a detail screen. It recycles, because a section has up to 200 rules. */
-export function DetailList<Item>(props: DetailListProps<Item>) {
+/** Renders every item, because a recycling list only estimates the offsets of unequal rows. */
+function AnchoredList<Item>(props: DetailListProps<Item>) {
   const { header, items, renderItem, initialItem, footer } = props;
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
 
-  function scrollToInitialItem() {
-    const index = initialItem ? items.indexOf(initialItem) : -1;
-    // The first item is directly below the header, which stays in view with it.
-    if (index > 0) void listRef.current?.scrollToIndex({ index, viewOffset: -SCROLL_MARGIN });
+  function scrollToItem({ nativeEvent }: LayoutChangeEvent) {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - SCROLL_MARGIN, animated: false });
   }
 
   return (
+    <ScrollView ref={scrollViewRef}>
+      <View style={[styles.cell, styles.header]}>{header}</View>
+      {items.map((item, index) => (
+        <View
+          key={index}
+          onLayout={item === initialItem ? scrollToItem : undefined}
+          style={styles.cell}
+        >
+          {renderItem(item)}
+        </View>
+      ))}
+      <View style={styles.cell}>{footer}</View>
+    </ScrollView>
+  );
+}
+
+/** The column of cards on a detail screen. It recycles, because a section has up to 200 rules. */
+export function DetailList<Item>(props: DetailListProps<Item>) {
+  const { header, items, renderItem, initialItem, footer } = props;
+  // The first item is directly below the header, which stays in view with it.
+  if (initialItem && initialItem !== items[0]) return <AnchoredList {...props} />;
+  return (
     <FlashList
-      ref={listRef}
       data={items}
-      onLoad={scrollToInitialItem}
       ListHeaderComponent={<View style={[styles.cell, styles.header]}>{header}</View>}
       ListFooterComponent={<View style={styles.cell}>{footer}</View>}
       renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
