@@ -1,11 +1,10 @@
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withSequence,
   withTiming,
-  type SharedValue,
 } from 'react-native-reanimated';
 
 import { useGameStore, useSeat } from '@/hooks/useStores';
@@ -14,23 +13,61 @@ import { durationsMs, radius } from '@/theme/tokens';
 import { fontFamilies, fontMetrics } from '@/theme/typography';
 
 import { formatInteger } from '../formatting';
-import { toPositionStyle } from '../table/tableGeometry';
-import { UNDERLINE_SPACE, type PanelLayout } from './panelLayout';
+import { UNDERLINE_SPACE } from './panelLayout';
 
 /** Totals that read as another number upside down. */
 const UNDERLINED_TOTALS = new Set([6, 9, 66, 68, 86, 89, 98, 99]);
 const PULSE_SCALE = 1.06;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-function LifeText({ seatIndex, fontSize }: { seatIndex: number; fontSize: number }) {
-  const life = useSeat(seatIndex, (seat) => seat.life);
-  const name = useSeat(seatIndex, (seat) => seat.name);
-  const changeLife = useGameStore((store) => store.changeLife);
+interface LifeTextProps {
+  seatIndex: number;
+  fontSize: number;
+}
 
-  const underlineHeight = fontSize * UNDERLINE_SPACE * 0.45;
+function LifeText({ seatIndex, fontSize }: LifeTextProps) {
+  const life = useSeat(seatIndex, (seat) => seat.life);
+  return (
+    <Text
+      testID={`seat-${seatIndex}-life`}
+      allowFontScaling={false}
+      style={[styles.text, { fontSize, lineHeight: fontSize * fontMetrics.lineHeight }]}
+    >
+      {formatInteger(life)}
+    </Text>
+  );
+}
+
+function Underline({ seatIndex, fontSize }: LifeTextProps) {
+  if (!useSeat(seatIndex, (seat) => UNDERLINED_TOTALS.has(seat.life))) return null;
+  const height = fontSize * UNDERLINE_SPACE * 0.45;
   const baseline = fontSize * (fontMetrics.digitCenter + fontMetrics.digitHeight / 2);
   return (
     <View
+      testID={`seat-${seatIndex}-underline`}
+      style={[styles.underline, { top: baseline + height, height }]}
+    />
+  );
+}
+
+/** Pulses when `life` changes, and is the panel's adjustable control for screen readers. */
+const LifeControl = memo(function LifeControl(props: LifeTextProps & { life: number }) {
+  const { seatIndex, fontSize, life } = props;
+  const name = useSeat(seatIndex, (seat) => seat.name);
+  const changeLife = useGameStore((store) => store.changeLife);
+  const scale = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  const previousLife = useRef(life);
+  useEffect(() => {
+    if (life === previousLife.current) return;
+    previousLife.current = life;
+    const timing = { duration: durationsMs.pulse / 2 };
+    scale.set(withSequence(withTiming(PULSE_SCALE, timing), withTiming(1, timing)));
+  }, [life, scale]);
+
+  return (
+    <Animated.View
       testID={`seat-${seatIndex}-life-control`}
       accessible
       accessibilityRole="adjustable"
@@ -40,57 +77,21 @@ function LifeText({ seatIndex, fontSize }: { seatIndex: number; fontSize: number
       onAccessibilityAction={({ nativeEvent }) =>
         changeLife(seatIndex, nativeEvent.actionName === 'increment' ? 1 : -1)
       }
+      style={pulseStyle}
     >
-      <Text
-        testID={`seat-${seatIndex}-life`}
-        allowFontScaling={false}
-        style={[styles.text, { fontSize, lineHeight: fontSize * fontMetrics.lineHeight }]}
-      >
-        {formatInteger(life)}
-      </Text>
-      {UNDERLINED_TOTALS.has(life) && (
-        <View
-          testID={`seat-${seatIndex}-underline`}
-          style={[styles.underline, { top: baseline + underlineHeight, height: underlineHeight }]}
-        />
-      )}
-    </View>
-  );
-}
-
-/** Pulses `scale` after each life change, in a render that follows the one of the new total. */
-function PulseTrigger({ seatIndex, scale }: { seatIndex: number; scale: SharedValue<number> }) {
-  const life = useDeferredValue(useSeat(seatIndex, (seat) => seat.life));
-  const previousLife = useRef(life);
-  useEffect(() => {
-    if (life === previousLife.current) return;
-    previousLife.current = life;
-    const timing = { duration: durationsMs.pulse / 2 };
-    scale.set(withSequence(withTiming(PULSE_SCALE, timing), withTiming(1, timing)));
-  }, [life, scale]);
-  return null;
-}
-
-interface LifeNumeralProps {
-  seatIndex: number;
-  layout: PanelLayout;
-}
-
-/** The animated view does not subscribe to life, so a tap renders only the text. */
-export function LifeNumeral({ seatIndex, layout: { fontSize, line } }: LifeNumeralProps) {
-  const scale = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  return (
-    <Animated.View style={[toPositionStyle(line), styles.line, pulseStyle]}>
       <LifeText seatIndex={seatIndex} fontSize={fontSize} />
-      <PulseTrigger seatIndex={seatIndex} scale={scale} />
+      <Underline seatIndex={seatIndex} fontSize={fontSize} />
     </Animated.View>
   );
+});
+
+/** The text subscribes to life itself and renders first; the control follows in a deferred render. */
+export function LifeNumeral({ seatIndex, fontSize }: LifeTextProps) {
+  const life = useDeferredValue(useSeat(seatIndex, (seat) => seat.life));
+  return <LifeControl seatIndex={seatIndex} fontSize={fontSize} life={life} />;
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'center', pointerEvents: 'none' },
   text: {
     color: fixedColors.ink,
     fontFamily: fontFamilies.bold,

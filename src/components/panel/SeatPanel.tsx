@@ -11,7 +11,7 @@ import { durationsMs, opacities, radius } from '@/theme/tokens';
 import { SeatGradient } from '../common/GradientView';
 import type { OpenManager } from '../playerManager/managerTabs';
 import { RotatedFrame } from '../table/RotatedFrame';
-import { toPlayerSize } from '../table/tableGeometry';
+import { toPlayerSize, toPositionStyle } from '../table/tableGeometry';
 import { LifeNumeral } from './LifeNumeral';
 import { LifeToast } from './LifeToast';
 import { PanelFooter } from './PanelFooter';
@@ -60,7 +60,9 @@ export const SeatPanel = memo(function SeatPanel(props: SeatPanelProps) {
         <PanelHalf {...halfProps} direction={1} />
         <PanelSign box={layout.minusSign} isPlus={false} />
         <PanelSign box={layout.plusSign} isPlus />
-        <LifeNumeral seatIndex={seatIndex} layout={layout} />
+        <View style={[toPositionStyle(layout.line), styles.line]}>
+          <LifeNumeral seatIndex={seatIndex} fontSize={layout.fontSize} />
+        </View>
       </Animated.View>
       {isActive && <View style={styles.outline} />}
       <PanelFooter seatIndex={seatIndex} width={frame.width} onOpenManager={onOpenManager} />
@@ -71,6 +73,7 @@ export const SeatPanel = memo(function SeatPanel(props: SeatPanelProps) {
 
 const styles = StyleSheet.create({
   surface: { flex: 1, flexDirection: 'row', borderRadius: radius.panel, overflow: 'hidden' },
+  line: { alignItems: 'center', pointerEvents: 'none' },
   outline: {
     position: 'absolute',
     inset: 0,

@@ -1,7 +1,6 @@
-import { getCommanderDamage } from '@/game/commanderDamage';
 import { getSeatCounters } from '@/game/counters';
 import type { GameSnapshot } from '@/game/schema';
-import { getSeat } from '@/game/seats';
+import { findSeatById, getSeat } from '@/game/seats';
 import type { SelectableCause } from '@/stores/gameStore';
 import { fixedColors, schemeColors, seatPalette } from '@/theme/colors';
 import { sizes } from '@/theme/tokens';
@@ -60,9 +59,9 @@ export function getSeatChips(
   }
   if (seat.cannotLose)
     chips.push({ id: 'cannot-lose', tab: 'more', accentColor, ...CANNOT_LOSE_LABEL });
-  for (const source of snapshot.seats) {
-    const amount = getCommanderDamage(snapshot, seatIndex, source.index);
-    if (amount === 0) continue;
+  for (const { targetSeatId, sourceSeatId, amount } of snapshot.commanderDamage) {
+    const source = targetSeatId === seat.id && findSeatById(snapshot.seats, sourceSeatId);
+    if (!source) continue;
     chips.push({
       id: `damage-${source.index}`,
       label: `${amount} commander damage from ${source.name}`,
