@@ -40,6 +40,15 @@ test('a release in the center leaves the wheel open for a tap', async ({ page })
   await expect(page.getByText('Reset this game?')).toBeVisible();
 });
 
+test('a tap on a sector beside its label runs the sector', async ({ page }) => {
+  const touchScreen = await holdSlideAndRelease(page, { x: 0, y: 0 });
+  await page.waitForTimeout(300);
+
+  await touchScreen.tap(0, { x: 195 + 66, y: 422 - 140 });
+
+  await expect(page.getByText('Paused')).toBeVisible();
+});
+
 test('a tap outside closes the open wheel and changes no life', async ({ page }) => {
   const touchScreen = await holdSlideAndRelease(page, { x: 0, y: 0 });
 

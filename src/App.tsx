@@ -22,7 +22,7 @@ export function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView style={styles.root} onLayout={hideSplashScreen}>
       <SafeAreaProvider>
-        <KeyboardProvider>
+        <KeyboardProvider preload={false}>
           <ServicesContext value={services}>
             <StoresContext value={stores}>
               <ErrorBoundary

@@ -16,7 +16,7 @@ export function AppTextInput({ style, ...inputProps }: TextInputProps) {
       autoCorrect={false}
       returnKeyType="done"
       placeholderTextColor={colors.secondaryText}
-      selectionColor={colors.primary}
+      cursorColor={colors.primary}
       {...inputProps}
       allowFontScaling={false}
       style={[textStyle, styles.input, style]}

@@ -66,7 +66,7 @@ export function OpponentRow({ seatIndex, width, onOpenManager }: OpponentRowProp
       <View style={styles.toastAnchor}>
         <LifeToast seatIndex={seatIndex} slot={TOAST_SLOT} />
       </View>
-      <View style={dimStyle}>
+      <View collapsable={false} style={dimStyle}>
         <Stepper
           testID={testID}
           valueTestID={`${testID}-life`}

@@ -75,7 +75,12 @@ export function GameTable() {
 
   return (
     <>
-      <View aria-hidden={overlay !== null || isBannerVisible} style={StyleSheet.absoluteFill}>
+      {/* A flattened view would reparent its children when hidden, which cancels their touches. */}
+      <View
+        collapsable={false}
+        aria-hidden={overlay !== null || isBannerVisible}
+        style={StyleSheet.absoluteFill}
+      >
         {'panels' in geometry ? (
           <SeatGrid geometry={geometry} onOpenManager={openManager} />
         ) : (
