@@ -28,7 +28,7 @@ Credits
 701.18. Play
 701.18a Put down a land, or cast a spell. See rule 701.5, “Cast.”
 701.22. Scry
-701.22a Peek at that many cards from the top of your deck and send any of them to the bottom.
+701.22a Peek at your next few draws, then bury the ones you dislike under your deck.
 701.54. The Ring Tempts You
 701.54a Pick one of your creatures to carry the Ring, and the Ring gains its next power.
 

@@ -50,3 +50,9 @@ for (const [name, testIds] of Object.entries(SETTINGS_STATES)) {
     for (const testId of ['open-settings', ...testIds]) await tapVisible(page, testId);
   });
 }
+
+defineScreenshot('home-unreadable-game', async (page, settings) => {
+  await launchApp(page, { games: [shiftToPresent(createFinishedGame(2))], settings });
+  await page.evaluate(() => localStorage.setItem('tallyheart/game/0', 'damaged'));
+  await tapVisible(page, 'recent-game');
+});

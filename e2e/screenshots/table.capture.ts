@@ -131,3 +131,14 @@ for (const hasLanded of [false, true]) {
     if (hasLanded) await page.getByTestId('roll-result').waitFor();
   });
 }
+
+defineGameScreenshot('error-boundary', createMidGame(), ['seat-0-name'], async (page) => {
+  await page.evaluate(() => {
+    Object.assign(Date.prototype, {
+      toLocaleTimeString() {
+        throw new Error('Injected render failure.');
+      },
+    });
+  });
+  await tapVisible(page, 'open-history');
+});

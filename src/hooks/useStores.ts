@@ -43,3 +43,7 @@ export function useSeat<Value>(seatIndex: number, selector: (seat: Seat) => Valu
 export function useDispatch(): GameStore['dispatch'] {
   return useStores().gameStore.getState().dispatch;
 }
+
+export function useChangeLife(): GameStore['changeLife'] {
+  return useStores().gameStore.getState().changeLife;
+}

@@ -15,12 +15,10 @@ export type RouteParams = {
   Table: undefined;
   History: { seatIndex: number };
   Settings: undefined;
-
   ReferenceSearch: undefined;
   CardDetail: { oracleId: string };
   /** With `term`, the glossary definition of that keyword precedes its rule. */
   RuleDetail: { ruleNumber: string } | { term: string };
-
   Share: { tab: 'show' | 'receive' };
 };
 

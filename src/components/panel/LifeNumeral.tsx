@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useGameStore, useSeat } from '@/hooks/useStores';
+import { useChangeLife, useSeat } from '@/hooks/useStores';
 import { fixedColors } from '@/theme/colors';
 import { durationsMs, radius } from '@/theme/tokens';
 import { fontFamilies, fontMetrics } from '@/theme/typography';
@@ -20,25 +20,18 @@ const UNDERLINED_TOTALS = new Set([6, 9, 66, 68, 86, 89, 98, 99]);
 const PULSE_SCALE = 1.06;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface LifeTextProps {
+interface LifeNumeralProps {
   seatIndex: number;
+  name: string;
   fontSize: number;
 }
 
-function LifeText({ seatIndex, fontSize }: LifeTextProps) {
-  const life = useSeat(seatIndex, (seat) => seat.life);
-  return (
-    <Text
-      testID={`seat-${seatIndex}-life`}
-      allowFontScaling={false}
-      style={[styles.text, { fontSize, lineHeight: fontSize * fontMetrics.lineHeight }]}
-    >
-      {formatInteger(life)}
-    </Text>
-  );
+/** Renders only a string, which is the least work that can show a new total. */
+function LifeDigits({ seatIndex }: { seatIndex: number }) {
+  return useSeat(seatIndex, (seat) => formatInteger(seat.life));
 }
 
-function Underline({ seatIndex, fontSize }: LifeTextProps) {
+function Underline({ seatIndex, fontSize }: Omit<LifeNumeralProps, 'name'>) {
   if (!useSeat(seatIndex, (seat) => UNDERLINED_TOTALS.has(seat.life))) return null;
   const height = fontSize * UNDERLINE_SPACE * 0.45;
   const baseline = fontSize * (fontMetrics.digitCenter + fontMetrics.digitHeight / 2);
@@ -51,10 +44,9 @@ function Underline({ seatIndex, fontSize }: LifeTextProps) {
 }
 
 /** Pulses when `life` changes, and is the panel's adjustable control for screen readers. */
-const LifeControl = memo(function LifeControl(props: LifeTextProps & { life: number }) {
-  const { seatIndex, fontSize, life } = props;
-  const name = useSeat(seatIndex, (seat) => seat.name);
-  const changeLife = useGameStore((store) => store.changeLife);
+const LifeControl = memo(function LifeControl(props: LifeNumeralProps & { life: number }) {
+  const { seatIndex, name, fontSize, life } = props;
+  const changeLife = useChangeLife();
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -79,16 +71,22 @@ const LifeControl = memo(function LifeControl(props: LifeTextProps & { life: num
       }
       style={pulseStyle}
     >
-      <LifeText seatIndex={seatIndex} fontSize={fontSize} />
+      <Text
+        testID={`seat-${seatIndex}-life`}
+        allowFontScaling={false}
+        style={[styles.text, { fontSize, lineHeight: fontSize * fontMetrics.lineHeight }]}
+      >
+        <LifeDigits seatIndex={seatIndex} />
+      </Text>
       <Underline seatIndex={seatIndex} fontSize={fontSize} />
     </Animated.View>
   );
 });
 
-/** The text subscribes to life itself and renders first; the control follows in a deferred render. */
-export function LifeNumeral({ seatIndex, fontSize }: LifeTextProps) {
-  const life = useDeferredValue(useSeat(seatIndex, (seat) => seat.life));
-  return <LifeControl seatIndex={seatIndex} fontSize={fontSize} life={life} />;
+/** The digits subscribe to life themselves; the control follows in a deferred render. */
+export function LifeNumeral(props: LifeNumeralProps) {
+  const life = useDeferredValue(useSeat(props.seatIndex, (seat) => seat.life));
+  return <LifeControl {...props} life={life} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useGame, useSeat } from '@/hooks/useStores';
+import type { KnockoutReason } from '@/game/schema';
 import { fixedColors, schemeColors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/tokens';
 import { fontMetrics } from '@/theme/typography';
@@ -23,15 +23,15 @@ const NAME_PARTS_WIDTH = { padding: 20, chevron: 20, timer: 36 };
 
 interface PanelFooterProps {
   seatIndex: number;
+  name: string;
+  knockoutReason: KnockoutReason | null;
+  isActive: boolean;
   width: number;
   onOpenManager: OpenManager;
 }
 
-export function PanelFooter({ seatIndex, width, onOpenManager }: PanelFooterProps) {
-  const name = useSeat(seatIndex, (seat) => seat.name);
-  const knockoutReason = useSeat(seatIndex, (seat) => seat.knockoutReason);
-  const isActive = useGame((state) => state.game.activeSeatIndex === seatIndex);
-
+export function PanelFooter(props: PanelFooterProps) {
+  const { seatIndex, name, knockoutReason, isActive, width, onOpenManager } = props;
   const isNarrow = width < NARROW_WIDTH;
   const color = knockoutReason && !isActive ? 'white' : 'ink';
   const scaling = isNarrow ? 'fixed' : 'control';

@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Rotation } from '@/game/layouts';
 import { usePressGesture } from '@/hooks/usePressGesture';
 import { useStepHandlers, type StepDirection } from '@/hooks/useStepHandlers';
-import { useGameStore, useSeat } from '@/hooks/useStores';
+import { useChangeLife } from '@/hooks/useStores';
 import { gradients } from '@/theme/colors';
 
 import { getButtonProps } from '../common/GestureButton';
@@ -18,15 +18,15 @@ const RIGHT_EDGE = { x: 1, y: 0.5 };
 
 interface PanelHalfProps {
   seatIndex: number;
+  name: string;
   direction: StepDirection;
   rotation: Rotation;
   onSwipeUp(): void;
 }
 
 /** Each half has its own detector, so no touch coordinate is interpreted in a rotated frame. */
-export function PanelHalf({ seatIndex, direction, rotation, onSwipeUp }: PanelHalfProps) {
-  const name = useSeat(seatIndex, (seat) => seat.name);
-  const changeLife = useGameStore((store) => store.changeLife);
+export function PanelHalf({ seatIndex, name, direction, rotation, onSwipeUp }: PanelHalfProps) {
+  const changeLife = useChangeLife();
   const isIncrement = direction > 0;
   const testID = `seat-${seatIndex}-${isIncrement ? 'increment' : 'decrement'}`;
   const handlers = {

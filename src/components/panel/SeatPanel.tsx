@@ -29,19 +29,26 @@ interface SeatPanelProps {
   onOpenManager: OpenManager;
 }
 
-/** Each part subscribes to the values that it shows; a tap renders only numeral and toast. */
+/** It does not subscribe to life itself, so a tap renders only the numeral and the toast. */
 export const SeatPanel = memo(function SeatPanel(props: SeatPanelProps) {
   const { seatIndex, placement, obstacles, onOpenManager } = props;
   const color = useSeat(seatIndex, (seat) => seat.color);
-  const isKnockedOut = useSeat(seatIndex, (seat) => seat.knockedOut);
+  const name = useSeat(seatIndex, (seat) => seat.name);
+  const knockoutReason = useSeat(seatIndex, (seat) => seat.knockoutReason);
   const characterCount = useSeat(seatIndex, (seat) => String(seat.life).length);
   const isActive = useGame((state) => state.game.activeSeatIndex === seatIndex);
   const textScale = useTextScale('flowing');
 
+  const isKnockedOut = knockoutReason !== null;
   const { rotation } = placement;
   const frame = toPlayerSize(placement, rotation);
   const layout = getPanelLayout({ frame, obstacles, characterCount, textScale });
-  const halfProps = { seatIndex, rotation, onSwipeUp: () => onOpenManager(seatIndex, 'damage') };
+  const halfProps = {
+    seatIndex,
+    name,
+    rotation,
+    onSwipeUp: () => onOpenManager(seatIndex, 'damage'),
+  };
   const dimStyle = {
     opacity: isKnockedOut ? opacities.knockedOut : 1,
     transitionProperty: 'opacity',
@@ -61,11 +68,18 @@ export const SeatPanel = memo(function SeatPanel(props: SeatPanelProps) {
         <PanelSign box={layout.minusSign} isPlus={false} />
         <PanelSign box={layout.plusSign} isPlus />
         <View style={[toPositionStyle(layout.line), styles.line]}>
-          <LifeNumeral seatIndex={seatIndex} fontSize={layout.fontSize} />
+          <LifeNumeral seatIndex={seatIndex} name={name} fontSize={layout.fontSize} />
         </View>
       </Animated.View>
       {isActive && <View style={styles.outline} />}
-      <PanelFooter seatIndex={seatIndex} width={frame.width} onOpenManager={onOpenManager} />
+      <PanelFooter
+        seatIndex={seatIndex}
+        name={name}
+        knockoutReason={knockoutReason}
+        isActive={isActive}
+        width={frame.width}
+        onOpenManager={onOpenManager}
+      />
       <LifeToast seatIndex={seatIndex} slot={layout.toast} />
     </RotatedFrame>
   );

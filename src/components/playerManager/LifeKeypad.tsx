@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { clampToRange, LIFE_RANGE } from '@/game/limits';
 import { useServices } from '@/hooks/useServices';
-import { useGameStore, useSeat } from '@/hooks/useStores';
+import { useChangeLife, useSeat } from '@/hooks/useStores';
 import { schemeColors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/tokens';
 
@@ -47,7 +47,7 @@ function Key({ id, label, ...touchableProps }: KeyProps) {
 export function LifeKeypad({ seatIndex, onDone }: { seatIndex: number; onDone(): void }) {
   const services = useServices();
   const life = useSeat(seatIndex, (seat) => seat.life);
-  const changeLife = useGameStore((store) => store.changeLife);
+  const changeLife = useChangeLife();
   const [amount, setAmount] = useState<number | null>(null);
 
   function appendDigit(digit: number) {

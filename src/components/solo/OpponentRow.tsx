@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { LIFE_RANGE } from '@/game/limits';
-import { useGame, useGameStore, useSeat } from '@/hooks/useStores';
+import { useChangeLife, useGame, useSeat } from '@/hooks/useStores';
 import { fixedColors, schemeColors } from '@/theme/colors';
 import { opacities, radius, sizes, spacing } from '@/theme/tokens';
 
@@ -30,7 +30,7 @@ interface OpponentRowProps {
 export function OpponentRow({ seatIndex, width, onOpenManager }: OpponentRowProps) {
   const { name, color, life, knockoutReason } = useSeat(seatIndex, (seat) => seat);
   const isActive = useGame((state) => state.game.activeSeatIndex === seatIndex);
-  const changeLife = useGameStore((store) => store.changeLife);
+  const changeLife = useChangeLife();
   const testID = `seat-${seatIndex}`;
   const dimStyle = knockoutReason && styles.dimmed;
 
