@@ -104,6 +104,8 @@ export function collapseChips(chips: Chip[], availableWidth: number, fontSize: n
     id: 'overflow',
     label: hiddenChips.map((chip) => chip.label).join(', '),
     tab: hiddenChips[0]?.tab ?? 'counters',
+    // Alone, a bare "+N" would read as a life change.
+    icon: visibleCount === 0 ? 'dots-horizontal' : undefined,
     text: `+${hiddenChips.length}`,
   };
   return [...chips.slice(0, visibleCount), overflowChip];

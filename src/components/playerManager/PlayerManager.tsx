@@ -100,7 +100,7 @@ export function PlayerManager({ seatIndex, initialTab, onClose }: PlayerManagerP
 
 const styles = StyleSheet.create({
   tallSheet: { maxWidth: 480 },
-  wideSheet: { maxWidth: 820, height: 362, flexDirection: 'row' },
+  wideSheet: { maxWidth: 820, height: '94%', minHeight: 348, maxHeight: 470, flexDirection: 'row' },
   sideColumn: { width: '43%', minWidth: 272, justifyContent: 'space-between' },
   header: { gap: spacing.md },
   content: { flex: 1 },

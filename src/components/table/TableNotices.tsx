@@ -14,7 +14,7 @@ export const HINT_DURATION_MS = 4_000;
 
 const HINTS: { icon: IconName; text: string }[] = [
   { icon: 'gesture-tap-hold', text: 'Tap − or + for 1, hold for 10' },
-  { icon: 'gesture-swipe-up', text: 'Swipe up on your panel for counters' },
+  { icon: 'gesture-swipe-up', text: 'Swipe up on your panel for more' },
   { icon: 'chart-donut', text: 'Hold the turn button for the wheel' },
 ];
 
