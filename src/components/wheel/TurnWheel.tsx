@@ -59,6 +59,18 @@ function WheelSectors({ highlightedSector }: Pick<TurnWheelController, 'highligh
   );
 }
 
+/** Reports a tap's position in window coordinates. */
+function usePointTap(onTap: (point: Point) => void) {
+  const handleTap = useLatestCallback(onTap);
+  return useMemo(
+    () =>
+      Gesture.Tap()
+        .onStart((event) => handleTap({ x: event.absoluteX, y: event.absoluteY }))
+        .runOnJS(true),
+    [handleTap],
+  );
+}
+
 interface TurnWheelProps {
   controller: TurnWheelController;
   /** The center of the turn button, from which the wheel scales out. */
@@ -69,15 +81,8 @@ interface TurnWheelProps {
 export function TurnWheel({ controller, origin, onClose }: TurnWheelProps) {
   const { center, actions, highlightedSector, runSector } = controller;
   const turnNumber = useGame((state) => state.game.turnNumber);
-  const selectAt = useLatestCallback(controller.selectAt);
-  const tap = useMemo(
-    () =>
-      Gesture.Tap()
-        .onStart((event) => selectAt({ x: event.absoluteX, y: event.absoluteY }))
-        .runOnJS(true)
-        .withTestId('wheel-backdrop-tap'),
-    [selectAt],
-  );
+  const backdropTap = usePointTap(controller.selectAt);
+  const discTap = usePointTap(controller.selectAt);
   const progress = useEntryProgress();
   const entryStyle = useAnimatedStyle(() => ({
     transform: [
@@ -89,7 +94,7 @@ export function TurnWheel({ controller, origin, onClose }: TurnWheelProps) {
 
   return (
     <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
-      <GestureDetector gesture={tap}>
+      <GestureDetector gesture={backdropTap}>
         <View
           {...getButtonProps('Close the wheel', { testID: 'wheel-backdrop', onTap: onClose })}
           style={styles.backdrop}
@@ -97,19 +102,17 @@ export function TurnWheel({ controller, origin, onClose }: TurnWheelProps) {
       </GestureDetector>
       <Animated.View
         testID="wheel"
-        style={[
-          toPositionStyle(createCenteredRectangle(center, WHEEL_SIZE)),
-          styles.wheel,
-          entryStyle,
-        ]}
+        style={[toPositionStyle(createCenteredRectangle(center, WHEEL_SIZE)), entryStyle]}
       >
-        <View style={styles.layer}>
-          <WheelSectors highlightedSector={highlightedSector} />
-        </View>
-        <View style={styles.layer}>
-          <SectionLabel>{`Turn ${turnNumber}`}</SectionLabel>
-          <GameClock />
-        </View>
+        <GestureDetector gesture={discTap}>
+          <View collapsable={false}>
+            <WheelSectors highlightedSector={highlightedSector} />
+            <View style={styles.hub}>
+              <SectionLabel>{`Turn ${turnNumber}`}</SectionLabel>
+              <GameClock />
+            </View>
+          </View>
+        </GestureDetector>
         {WHEEL_SECTORS.map((sector, sectorIndex) => {
           const { label, icon, disabled } = actions[sector];
           const box = createCenteredRectangle(
@@ -139,13 +142,11 @@ export function TurnWheel({ controller, origin, onClose }: TurnWheelProps) {
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: fixedColors.scrim },
-  wheel: { pointerEvents: 'box-none' },
-  layer: {
+  hub: {
     position: 'absolute',
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'none',
   },
   label: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
 });
