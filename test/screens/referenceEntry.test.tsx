@@ -8,6 +8,8 @@ import {
   tapTarget,
 } from '../support/appDriver';
 import { createTestGame } from '../support/games';
+import { createSampleLoader, openReference } from '../support/referenceDriver';
+import { createTestServices } from '../support/testServices';
 
 test.each([
   ['the table menu', () => tapTarget('table-menu'), 'turn-button'],
@@ -16,10 +18,13 @@ test.each([
 ])(
   'Reference opens from %s, and Back returns there',
   async (_origin, openOrigin, expectedTestID) => {
-    await launchGame(createTestGame());
+    await launchGame(
+      createTestGame(),
+      createTestServices({ referenceLoader: createSampleLoader() }),
+    );
     await openOrigin();
-    await pressButton('open-reference');
-    expect(screen.getByRole('heading', { name: 'Reference' })).toBeVisible();
+    await openReference();
+    expect(screen.getByTestId('reference-input')).toBeVisible();
 
     await pressButton('back');
 
