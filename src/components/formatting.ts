@@ -1,3 +1,5 @@
+import type { SeatSummary } from '@/game/summary';
+
 const MINUS_SIGN = '−';
 const MS_PER_SECOND = 1000;
 const MS_PER_MINUTE = 60 * MS_PER_SECOND;
@@ -15,6 +17,14 @@ export function formatDelta(delta: number): string {
 
 export function formatPlayerCount(count: number): string {
   return count === 1 ? '1 player' : `${count} players`;
+}
+
+export function formatSeatLabel({ name, life, knockedOut }: SeatSummary): string {
+  return `${name}, ${life} life${knockedOut ? ', knocked out' : ''}`;
+}
+
+export function formatManageLabel(name: string, isActive: boolean): string {
+  return `Manage ${name}${isActive ? ', active player' : ''}`;
 }
 
 /** Formats as m:ss, and as h:mm:ss from one hour. */

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createGame, recreateGame, type GameSetup } from '@/game/createGame';
+import { createRandomId } from '@/game/randomId';
 import type { GameState } from '@/game/schema';
 import type { GameSummary } from '@/game/summary';
 import type { Services } from '@/services/services';
@@ -8,7 +9,6 @@ import type { Services } from '@/services/services';
 import type { GameStore } from './gameStore';
 import type { GameRepository } from './persistence/gameRepository';
 
-const GAME_ID_RADIX = 36;
 const GAME_ID_LENGTH = 8;
 
 export interface LibraryStore {
@@ -44,8 +44,7 @@ export function createLibraryStore({
   const { dispatch, setCurrentGame } = gameStore.getState();
 
   function createGameId(): string {
-    const value = Math.floor(services.getRandomValue() * GAME_ID_RADIX ** GAME_ID_LENGTH);
-    return value.toString(GAME_ID_RADIX);
+    return createRandomId(services.getRandomValue(), GAME_ID_LENGTH);
   }
 
   return createStore<LibraryStore>((set) => {

@@ -13,3 +13,9 @@ export const ColorSchemeContext = createContext<ColorScheme>('light');
 export function useColors(): Record<ColorToken, string> {
   return COLORS_BY_SCHEME[useContext(ColorSchemeContext)];
 }
+
+/** Marks the selected option of a bordered group. */
+export function useSelectionStyle() {
+  const { primary, primaryTint } = useColors();
+  return { borderColor: primary, backgroundColor: primaryTint };
+}

@@ -13,7 +13,6 @@ export const fixedColors = {
   night: '#B9C6FF',
   scrim: 'rgba(12, 8, 6, 0.8)',
   dialogScrim: 'rgba(12, 8, 6, 0.6)',
-  whiteFaint: 'rgba(255, 255, 255, 0.08)',
 } as const;
 
 const lightColors = {

@@ -1,8 +1,9 @@
+import { createRandomId } from '@/game/randomId';
+
 /** With a header of up to 16 characters, a frame fits the 858 bytes of QR version 20, level L. */
 export const MAX_CHUNK_LENGTH = 840;
 export const MAX_FRAME_COUNT = 16;
 
-const TRANSFER_ID_RADIX = 36;
 const TRANSFER_ID_LENGTH = 6;
 
 /** `TH:<transfer ID>:<frame number from 1>:<frame count>:<base64 chunk>` */
@@ -20,9 +21,7 @@ export interface Frame {
 
 /** `randomValue` is uniform in [0, 1). */
 export function createTransferId(randomValue: number): string {
-  return Math.floor(randomValue * TRANSFER_ID_RADIX ** TRANSFER_ID_LENGTH)
-    .toString(TRANSFER_ID_RADIX)
-    .padStart(TRANSFER_ID_LENGTH, '0');
+  return createRandomId(randomValue, TRANSFER_ID_LENGTH);
 }
 
 /** Returns the text of each QR code. Chunks have equal lengths, which minimizes code density. */

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Seat } from '@/game/schema';
-import { useColors } from '@/theme/colorScheme';
+import { useColors, useSelectionStyle } from '@/theme/colorScheme';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -18,11 +18,11 @@ interface SeatPickerProps {
 /** The choices for "Which seat is yours?". */
 export function SeatPicker({ seats, selectedIndex, onSelect }: SeatPickerProps) {
   const colors = useColors();
+  const selectionStyle = useSelectionStyle();
   return (
     <View role="radiogroup" style={styles.grid}>
       {seats.map(({ name, color }, seatIndex) => {
         const isSelected = seatIndex === selectedIndex;
-        const selectionStyle = { borderColor: colors.primary, backgroundColor: colors.primaryTint };
         return (
           <Touchable
             key={color}

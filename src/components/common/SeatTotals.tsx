@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SeatSummary } from '@/game/summary';
 import { opacities, radius, sizes, spacing } from '@/theme/tokens';
 
-import { formatInteger } from '../formatting';
+import { formatInteger, formatSeatLabel } from '../formatting';
 import { AppText } from './AppText';
 import { SeatGradient } from './GradientView';
 
@@ -20,7 +20,7 @@ export function SeatTotals({ seats }: { seats: SeatSummary[] }) {
         <View
           key={color}
           accessible
-          aria-label={`${name}, ${life} life${knockedOut ? ', knocked out' : ''}`}
+          aria-label={formatSeatLabel({ name, color, life, knockedOut })}
           style={styles.tile}
         >
           <SeatGradient color={color} style={[styles.fill, knockedOut && styles.dimmed]} />

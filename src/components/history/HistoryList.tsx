@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { getHistoryRows } from '@/game/history';
 import { useGame } from '@/hooks/useStores';
-import { schemeColors } from '@/theme/colors';
-import { radius, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
-import { Divider } from '../common/Divider';
+import { ListCell } from '../common/ListCell';
 import { PageState } from '../common/PageState';
 import { HistoryEntry } from './HistoryEntry';
 import { LifeChart } from './LifeChart';
@@ -30,27 +29,20 @@ export function HistoryList({ seatIndex }: { seatIndex: number }) {
       testID="history-list"
       data={rows}
       keyExtractor={(row) => String(row.id)}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={<LifeChart seatIndex={seatIndex} rows={rows} />}
-      renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.cell,
-            index === 0 && styles.firstCell,
-            index === rows.length - 1 && styles.lastCell,
-          ]}
-        >
-          {index > 0 && <Divider />}
-          <HistoryEntry testID="history-row" row={item} />
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <LifeChart seatIndex={seatIndex} rows={rows} />
         </View>
+      }
+      renderItem={({ item, index }) => (
+        <ListCell index={index} count={rows.length}>
+          <HistoryEntry testID="history-row" row={item} />
+        </ListCell>
       )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, paddingTop: spacing.xs },
-  cell: { paddingHorizontal: spacing.lg, backgroundColor: schemeColors.light.surface },
-  firstCell: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastCell: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -4,7 +4,6 @@ import Svg, { Path } from 'react-native-svg';
 
 import { getLifeSeries, type HistoryRow } from '@/game/history';
 import { useGame, useSeat } from '@/hooks/useStores';
-import { spacing } from '@/theme/tokens';
 
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -49,6 +48,6 @@ export function LifeChart({ seatIndex, rows }: { seatIndex: number; rows: Histor
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, marginBottom: spacing.md },
+  card: { gap: 0 },
   summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

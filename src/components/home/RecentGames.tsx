@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 
+import type { SeatColor } from '@/game/seatColors';
 import { getLiveSeats } from '@/game/seats';
 import type { GameSummary } from '@/game/summary';
 
@@ -13,14 +14,17 @@ import { formatDay, formatDuration, formatPlayerCount } from '../formatting';
 
 const NEUTRAL_COLOR = '#E4D6BA';
 
-function describeGame(summary: GameSummary) {
-  const create = (title: string, icon: IconName) =>
-    ({ title, icon, color: NEUTRAL_COLOR }) as const;
-  if (summary.status !== 'finished')
-    return create(`In progress · turn ${summary.turnNumber}`, 'pause');
+function describeGame(summary: GameSummary): { title: string; icon: IconName; color: SeatColor } {
+  if (summary.status !== 'finished') {
+    return {
+      title: `In progress · turn ${summary.turnNumber}`,
+      icon: 'pause',
+      color: NEUTRAL_COLOR,
+    };
+  }
   const [winner] = getLiveSeats(summary.seats);
-  if (!winner) return create('Draw', 'handshake');
-  return { ...create(`${winner.name} won`, 'trophy'), color: winner.color };
+  if (!winner) return { title: 'Draw', icon: 'handshake', color: NEUTRAL_COLOR };
+  return { title: `${winner.name} won`, icon: 'trophy', color: winner.color };
 }
 
 interface RecentGamesProps {

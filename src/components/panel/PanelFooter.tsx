@@ -8,6 +8,7 @@ import { fontMetrics } from '@/theme/typography';
 import { AppText, useTextStyle } from '../common/AppText';
 import { GestureButton } from '../common/GestureButton';
 import { Icon } from '../common/Icon';
+import { formatManageLabel } from '../formatting';
 import type { OpenManager } from '../playerManager/managerTabs';
 import { footerStyles } from './footerStyles';
 import { KnockoutLabel } from './KnockoutLabel';
@@ -47,7 +48,7 @@ export function PanelFooter(props: PanelFooterProps) {
     <View style={styles.footer}>
       <GestureButton
         testID={`seat-${seatIndex}-name`}
-        label={`Manage ${name}${isActive ? ', active player' : ''}`}
+        label={formatManageLabel(name, isActive)}
         onTap={() => onOpenManager(seatIndex, 'damage')}
         style={[footerStyles.target, styles.shrinking]}
       >

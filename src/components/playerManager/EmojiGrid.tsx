@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '@/theme/colorScheme';
+import { useSelectionStyle } from '@/theme/colorScheme';
 import { radius, sizes } from '@/theme/tokens';
 
 import { AppText } from '../common/AppText';
@@ -15,8 +15,7 @@ const EMOJI_ROWS = [
 ];
 
 export function EmojiGrid({ value, onChange }: { value: string; onChange(emoji: string): void }) {
-  const colors = useColors();
-  const selectionStyle = { borderColor: colors.primary, backgroundColor: colors.primaryTint };
+  const selectionStyle = useSelectionStyle();
   return (
     <View role="radiogroup">
       {EMOJI_ROWS.map((row, rowIndex) => (

@@ -7,8 +7,8 @@ import { MAX_RESULT_COUNT, searchReference, type SearchCategory } from '@/refere
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from '../common/AppText';
+import { ListCell } from '../common/ListCell';
 import { PageState } from '../common/PageState';
-import { ListCell } from './ListCell';
 import { ResultRow } from './ResultRow';
 import { SearchScrollView, searchScrollProps } from './SearchScrollView';
 import { SEARCH_TABS } from './searchTabs';

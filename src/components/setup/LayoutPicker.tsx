@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getSeatings, type Layout, type Seating } from '@/game/layouts';
 import type { SeatColor } from '@/game/seatColors';
 import { schemeColors } from '@/theme/colors';
-import { useColors } from '@/theme/colorScheme';
+import { useColors, useSelectionStyle } from '@/theme/colorScheme';
 import { radius, spacing } from '@/theme/tokens';
 
 import { AppText } from '../common/AppText';
@@ -49,7 +49,7 @@ interface LayoutPickerProps {
 
 export function LayoutPicker({ seatColors, value, onChange }: LayoutPickerProps) {
   const colors = useColors();
-  const selectionStyle = { borderColor: colors.primary, backgroundColor: colors.primaryTint };
+  const selectionStyle = useSelectionStyle();
   return (
     <View role="radiogroup" style={styles.row}>
       {getSeatings(seatColors.length).map((seating) => {

@@ -7,7 +7,7 @@ import { radius, spacing } from '@/theme/tokens';
 import { AppText } from '../common/AppText';
 import { SeatDot } from '../common/SeatDot';
 import { SectionLabel } from '../common/SectionLabel';
-import { formatInteger, formatPlayerCount } from '../formatting';
+import { formatInteger, formatPlayerCount, formatSeatLabel } from '../formatting';
 
 const STATUS_SUFFIXES: Record<Game['status'], string> = {
   active: '',
@@ -15,15 +15,11 @@ const STATUS_SUFFIXES: Record<Game['status'], string> = {
   finished: ' · finished',
 };
 
-function SeatRow({ seat: { name, color, life, knockedOut } }: { seat: Seat }) {
+function SeatRow({ seat }: { seat: Seat }) {
+  const { name, color, life, knockedOut } = seat;
   const textColor = knockedOut ? 'secondaryText' : 'text';
   return (
-    <View
-      testID="preview-seat"
-      accessible
-      aria-label={`${name}, ${life} life${knockedOut ? ', knocked out' : ''}`}
-      style={styles.row}
-    >
+    <View testID="preview-seat" accessible aria-label={formatSeatLabel(seat)} style={styles.row}>
       <SeatDot color={color} size="md" />
       <AppText
         weight="medium"

@@ -9,6 +9,7 @@ import { AppText } from '../common/AppText';
 import { GestureButton } from '../common/GestureButton';
 import { SeatDot } from '../common/SeatDot';
 import { Stepper } from '../common/Stepper';
+import { formatManageLabel } from '../formatting';
 import { KnockoutLabel } from '../panel/KnockoutLabel';
 import { LifeToast } from '../panel/LifeToast';
 import { SeatChips } from '../panel/SeatChips';
@@ -38,7 +39,7 @@ export function OpponentRow({ seatIndex, width, onOpenManager }: OpponentRowProp
     <View testID={testID} style={[styles.row, isActive && styles.activeRow]}>
       <GestureButton
         testID={`${testID}-name`}
-        label={`Manage ${name}${isActive ? ', active player' : ''}`}
+        label={formatManageLabel(name, isActive)}
         onTap={() => onOpenManager(seatIndex, 'damage')}
         style={styles.nameButton}
       >

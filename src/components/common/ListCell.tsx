@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/theme/colorScheme';
 import { radius, shadows, spacing } from '@/theme/tokens';
 
-import { Divider } from '../common/Divider';
+import { Divider } from './Divider';
 
 /** Exceeds the blur of the card shadow. */
 const SHADOW_OVERLAP = spacing.xxl;
